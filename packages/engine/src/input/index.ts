@@ -1,0 +1,3 @@
+export * from "./input-ranges";
+export * from "./parse-decimal-input";
+export * from "./parse-quantity-input";

@@ -1,0 +1,2 @@
+export * from "./leak-off";
+export * from "./slow-rate";

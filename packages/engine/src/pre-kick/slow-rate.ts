@@ -1,0 +1,32 @@
+import { isDeeper } from "../geometry";
+import { convertQuantity, type UnitSystem } from "../units";
+
+export const MAXIMUM_SLOW_RATES_PER_PUMP = 3;
+
+const MAXIMUM_AGE_MILLISECONDS = 12 * 60 * 60 * 1000;
+const MAXIMUM_DEPTH_CHANGE_FT = 500;
+
+/** What a slow rate pressure depends on, in the well's unit system. */
+export interface SlowRateConditions {
+  /** Milliseconds since the Unix epoch. */
+  readonly timestamp: number;
+  readonly mdBit: number;
+  readonly mudWeight: number;
+  readonly outputPerStroke?: number;
+}
+
+export type SlowRateExpiryCause = "mudWeight" | "pumpOutput" | "depth" | "age";
+
+/** Returns why a slow rate taken under `recorded` is old, or undefined if it is current. */
+export function findSlowRateExpiryCause(
+  recorded: SlowRateConditions,
+  current: SlowRateConditions,
+  unitSystem: UnitSystem,
+): SlowRateExpiryCause | undefined {
+  const maximumDepthChange = convertQuantity(MAXIMUM_DEPTH_CHANGE_FT, "length", "field", unitSystem);
+  if (recorded.mudWeight !== current.mudWeight) return "mudWeight";
+  if (recorded.outputPerStroke !== current.outputPerStroke) return "pumpOutput";
+  if (!isDeeper(maximumDepthChange, Math.abs(current.mdBit - recorded.mdBit))) return "depth";
+  if (current.timestamp - recorded.timestamp >= MAXIMUM_AGE_MILLISECONDS) return "age";
+  return undefined;
+}
