@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { ListCard } from "./card";
+import { Caption, MAXIMUM_FONT_SCALE, Text } from "./text";
+
+export interface TableColumn {
+  readonly title: string;
+  readonly unit?: string;
+  /** `leading` is the column that the reader came for, and `muted` one that is shown for comparison. */
+  readonly emphasis?: "leading" | "strong" | "muted";
+}
+
+export interface TableRow {
+  /** One text per column. */
+  readonly cells: readonly string[];
+  /** Shown under the first cell. */
+  readonly description?: string;
+  readonly onPress?: () => void;
+}
+
+interface DataTableProps {
+  readonly columns: readonly TableColumn[];
+  readonly rows: readonly TableRow[];
+  /** Gives the first column more width, for names. */
+  readonly hasWideFirstColumn?: boolean;
+  readonly footer?: string;
+}
+
+const ROW_CLASSES = "flex-row items-center gap-1 px-4 py-1.5";
+
+function describeRow(columns: readonly TableColumn[], { cells, description }: TableRow): string {
+  const cellTexts = columns.map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "));
+  return [cellTexts[0], description, ...cellTexts.slice(1)].filter(Boolean).join(", ");
+}
+
+/** The first column is left-aligned, and the others are right-aligned. Screen readers read a row as one item. */
+export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }: DataTableProps): ReactElement {
+  const firstColumnClass = hasWideFirstColumn ? "flex-[1.5]" : "flex-1";
+
+  function renderCells({ cells, description }: TableRow): ReactElement[] {
+    return columns.map(({ title, emphasis }, index) => (
+      <View key={title} className={index === 0 ? firstColumnClass : "flex-1 items-end"}>
+        <Text
+          variant={index === 0 || emphasis === "leading" || emphasis === "strong" ? "tableStrong" : "table"}
+          color={emphasis === "muted" ? "muted-foreground" : "foreground"}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+        >
+          {cells[index]}
+        </Text>
+        {index === 0 && description !== undefined && (
+          <Caption maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}>{description}</Caption>
+        )}
+      </View>
+    ));
+  }
+
+  return (
+    <ListCard>
+      <View aria-hidden className={`${ROW_CLASSES} min-h-12`}>
+        {columns.map(({ title, unit, emphasis }, index) => (
+          <Text
+            key={title}
+            variant="badge"
+            color={emphasis === "leading" ? "primary" : "muted-foreground"}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+            className={index === 0 ? firstColumnClass : "flex-1 text-right"}
+          >
+            {unit ? `${title}\n${unit}` : title}
+          </Text>
+        ))}
+      </View>
+      {rows.map((row, index) =>
+        row.onPress ? (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={describeRow(columns, row)}
+            className={`${ROW_CLASSES} min-h-12 active:bg-input`}
+            onPress={row.onPress}
+          >
+            {renderCells(row)}
+          </Pressable>
+        ) : (
+          <View
+            key={index}
+            accessible
+            role="row"
+            aria-label={describeRow(columns, row)}
+            className={`${ROW_CLASSES} min-h-9`}
+          >
+            {renderCells(row)}
+          </View>
+        ),
+      )}
+      {footer !== undefined && (
+        <Text variant="bodyStrong" className="px-4 py-3">
+          {footer}
+        </Text>
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Icon, type IconName } from "./icon";
+import { IconBadge } from "./icon-badge";
+import { Caption, Text, type TextColor } from "./text";
+
+export interface ListRowProps {
+  readonly title: string;
+  readonly titleColor?: TextColor;
+  readonly description?: string;
+  /** Emphasises the description, for a value that is old or missing. */
+  readonly hasWarning?: boolean;
+  readonly icon?: IconName;
+  /** Shown at the end of the row, or below the title where both do not fit. */
+  readonly value?: ReactNode;
+  /** Set on a row that shows and hides the content below it. */
+  readonly isExpanded?: boolean;
+  readonly onPress?: () => void;
+}
+
+const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 px-4 py-2";
+
+export function ListRow({
+  title,
+  titleColor,
+  description,
+  hasWarning = false,
+  icon,
+  value,
+  isExpanded,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconBadge name={icon} />}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow basis-24">
+          <Text variant="rowTitle" color={titleColor}>
+            {title}
+          </Text>
+          {description !== undefined &&
+            (hasWarning ? (
+              <Text variant="captionStrong" color="warning">
+                {description}
+              </Text>
+            ) : (
+              <Caption>{description}</Caption>
+            ))}
+        </View>
+        {value !== undefined && <View className="max-w-full items-end">{value}</View>}
+      </View>
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isExpanded}
+      className={`${ROW_CLASSES} active:bg-input`}
+      onPress={() => onPress()}
+    >
+      {content}
+      <View className="-mx-1">
+        <Icon name={isExpanded ? "chevron-down" : "chevron-right"} />
+      </View>
+    </Pressable>
+  );
+}

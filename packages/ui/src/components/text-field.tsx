@@ -1,0 +1,90 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { use, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
+import { Pressable, TextInput, type TextInputProps } from "react-native";
+import { withUniwind } from "uniwind";
+import { IsInSheetContext } from "../overlays/sheet";
+import { useThemeColors } from "../theme/theme-colors";
+import { Icon, type IconName } from "./icon";
+import { Caption, MAXIMUM_FONT_SCALE } from "./text";
+
+// BottomSheetTextInput forwards its ref to a TextInput, but declares gesture-handler's wrapper type for it.
+const SheetTextInput = withUniwind(BottomSheetTextInput) as unknown as typeof TextInput;
+
+/** A number with more characters uses a smaller font, so that it stays whole in a narrow field. */
+const LARGE_FONT_MAXIMUM_LENGTH = 5;
+
+export interface TextFieldHandle {
+  readonly focus: () => void;
+}
+
+interface TextFieldProps extends Omit<TextInputProps, "onBlur" | "onFocus"> {
+  /** Names the input for screen readers. */
+  readonly label: string;
+  readonly value: string;
+  /** Makes the field numeric: right-aligned, with the decimal keypad, and selected on focus. */
+  readonly unit?: string;
+  readonly icon?: IconName;
+  readonly isInvalid?: boolean;
+  readonly ref?: Ref<TextFieldHandle>;
+  readonly onBlur?: () => void;
+}
+
+function getBorderClasses(isInvalid: boolean, isFocused: boolean): string {
+  if (isInvalid) return "border-destructive bg-card";
+  return isFocused ? "border-primary bg-card" : "border-input bg-input";
+}
+
+export function TextField({
+  label,
+  value,
+  unit,
+  icon,
+  isInvalid = false,
+  ref,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useThemeColors();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const isNumeric = unit !== undefined;
+  const sizeClass = isNumeric && value.length <= LARGE_FONT_MAXIMUM_LENGTH ? "text-field" : "text-field-compact";
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      className={`flex-row items-center gap-1 rounded-input border-2 px-2 ${getBorderClasses(isInvalid, isFocused)}`}
+      onPress={() => inputRef.current?.focus()}
+    >
+      {icon && <Icon name={icon} />}
+      <Input
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={unit}
+        value={value}
+        className={`min-h-12 min-w-12 flex-1 font-body-semibold text-foreground outline-none ${sizeClass} ${isNumeric ? "p-0 text-right" : "px-1 py-2"}`}
+        keyboardType={isNumeric ? "decimal-pad" : "default"}
+        selectTextOnFocus={isNumeric}
+        autoCorrect={false}
+        autoComplete="off"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+        placeholderTextColor={colors["muted-foreground"]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        {...inputProps}
+      />
+      {isNumeric && (
+        <Caption aria-hidden maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}>
+          {unit}
+        </Caption>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Caption, Text, type TextColor } from "./text";
+
+export type ValueTextVariant = "leadFigure" | "figure" | "smallFigure" | "value";
+
+interface ValueTextProps {
+  readonly value: string;
+  readonly unit: string;
+  readonly variant?: ValueTextVariant;
+  readonly color?: TextColor;
+}
+
+/** A number, followed by its smaller and muted unit. Where space is short the unit wraps, never the number. */
+export function ValueText({ value, unit, variant = "value", color }: ValueTextProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-1">
+      <Text variant={variant} color={color}>
+        {value}
+      </Text>
+      {unit !== "" && <Caption variant={variant === "leadFigure" ? "largeUnit" : "caption"}>{unit}</Caption>}
+    </View>
+  );
+}
