@@ -1,0 +1,66 @@
+import { createStore, type StoreApi } from "zustand";
+import type { Services } from "../services/services";
+import { EMPTY_LOAD_RESULT, loadRecords, type LoadResult } from "../storage/load-records";
+import { createRecordWriter, type WriteError } from "../storage/record-writer";
+import type { KillSheet } from "../storage/schemas/kill-sheet";
+import type { RecordUpdate } from "./record-update";
+
+/** A calculated sheet whose write is pending or has failed. */
+interface UnsavedKillSheet {
+  readonly sheet: KillSheet;
+  /** The changes to the well that are saved with the sheet. */
+  readonly wellUpdate?: RecordUpdate;
+  readonly hasFailed: boolean;
+}
+
+/** What is kept in memory alone, so that a failed write does not block a result. */
+interface UnsavedState {
+  readonly isDisclaimerDismissed: boolean;
+  readonly unsavedKillSheets: readonly UnsavedKillSheet[];
+}
+
+export interface AppState extends LoadResult, UnsavedState {
+  /** Writes the update's changes and then applies them in memory. Resolves to undefined on success. */
+  readonly applyUpdate: (update: RecordUpdate) => Promise<WriteError | undefined>;
+  /** Removes every key and cached PDF, also while saving is suspended. Rejects on failure. */
+  readonly deleteAllData: () => Promise<void>;
+}
+
+export type AppStore = StoreApi<AppState>;
+
+const EMPTY_UNSAVED_STATE: UnsavedState = { isDisclaimerDismissed: false, unsavedKillSheets: [] };
+
+/** Loads the stored records into a new store. */
+export async function loadAppStore({ store, pdf, generateId, getTimestamp }: Services): Promise<AppStore> {
+  const loadResult = await loadRecords(store);
+  let writeChanges = createRecordWriter(store, loadResult.condition, generateId);
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  }
+
+  return createStore<AppState>((setState, getState) => ({
+    ...loadResult,
+    ...EMPTY_UNSAVED_STATE,
+
+    applyUpdate: (update) =>
+      enqueueTask(async () => {
+        const { records } = getState();
+        const changes = update(records, { currentTime: new Date(getTimestamp()).toISOString(), generateId });
+        const error = await writeChanges(records, changes);
+        if (!error) setState({ records: { ...records, ...changes } });
+        return error;
+      }),
+
+    deleteAllData: () =>
+      enqueueTask(async () => {
+        await pdf.deleteCachedFiles();
+        await store.clear();
+        writeChanges = createRecordWriter(store, EMPTY_LOAD_RESULT.condition, generateId);
+        setState({ ...EMPTY_LOAD_RESULT, ...EMPTY_UNSAVED_STATE });
+      }),
+  }));
+}

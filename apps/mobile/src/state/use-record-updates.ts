@@ -1,0 +1,34 @@
+import { useConfirmation, useToast } from "@standpipe/ui";
+import { describeWriteError } from "../presentation/storage-messages";
+import { useAppState } from "./app-store-context";
+import type { RecordUpdate } from "./record-update";
+
+interface DeletionPrompt {
+  readonly title: string;
+  readonly detail: string;
+}
+
+/** Both functions show a toast if the write fails, and resolve to whether the update was stored. */
+interface RecordUpdates {
+  readonly saveUpdate: (update: RecordUpdate) => Promise<boolean>;
+  /** Asks for confirmation first. */
+  readonly confirmDeletion: (prompt: DeletionPrompt, update: RecordUpdate) => Promise<boolean>;
+}
+
+export function useRecordUpdates(): RecordUpdates {
+  const applyUpdate = useAppState((state) => state.applyUpdate);
+  const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+
+  async function applyAndReport(update: RecordUpdate, failureTitle: string): Promise<boolean> {
+    const error = await applyUpdate(update);
+    if (error) showToast({ severity: "error", title: failureTitle, detail: describeWriteError(error) });
+    return error === undefined;
+  }
+
+  return {
+    saveUpdate: (update) => applyAndReport(update, "Could not save"),
+    confirmDeletion: async (prompt, update) =>
+      (await requestConfirmation({ ...prompt, confirmLabel: "Delete" })) && applyAndReport(update, "Could not delete"),
+  };
+}

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { wellModelSchema } from "./geometry";
+import { surfaceSystemShape } from "./pre-kick";
+import { idSchema, isoTimeSchema, nameSchema, nonNegativeSchema, positiveSchema } from "./primitives";
+
+const optionalNumberSchema = z.number().optional();
+
+/** The main figures as they were calculated. The others are derived from the inputs and the snapshot. */
+export const storedResultsSchema = z.object({
+  kmw: z.number(),
+  icp: optionalNumberSchema,
+  fcp: optionalNumberSchema,
+  maasp: optionalNumberSchema,
+  maaspAfter: optionalNumberSchema,
+  strokesToBit: optionalNumberSchema,
+  strokesTotal: optionalNumberSchema,
+  minutesToBit: optionalNumberSchema,
+  schedule: z.array(z.object({ strokes: optionalNumberSchema, pressure: z.number() })).optional(),
+});
+
+/** Values are in the unit system of `snapshot`. */
+export const killSheetSchema = z.object({
+  id: idSchema,
+  wellId: idSchema,
+  pumpId: idSchema.optional(),
+  pumpName: nameSchema.optional(),
+  outputPerStroke: positiveSchema.optional(),
+  sidpp: nonNegativeSchema,
+  sicp: nonNegativeSchema.optional(),
+  pitGain: nonNegativeSchema.optional(),
+  scrPressure: positiveSchema.optional(),
+  scrSpm: positiveSchema.optional(),
+  chokeLineFriction: nonNegativeSchema.optional(),
+  lotEmw: positiveSchema.optional(),
+  ...surfaceSystemShape,
+  kickTime: isoTimeSchema,
+  /** The well as the sheet calculates it, with the mud weight at shut-in. */
+  snapshot: wellModelSchema,
+  /** The well's own mud weight when the sheet was last calculated. A later change makes the sheet a draft. */
+  wellMudWeight: positiveSchema,
+  results: storedResultsSchema,
+  updatedAt: isoTimeSchema,
+});
+
+export type KillSheet = Readonly<z.infer<typeof killSheetSchema>>;
