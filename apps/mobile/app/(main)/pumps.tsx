@@ -1,0 +1,1 @@
+export { PumpsScreen as default } from "../../src/features/pumps/pumps-screen";

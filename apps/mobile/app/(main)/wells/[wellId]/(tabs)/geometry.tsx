@@ -1,0 +1,1 @@
+export { GeometryScreen as default } from "../../../../../src/features/geometry/geometry-screen";

@@ -1,0 +1,1 @@
+export { KillSheetsScreen as default } from "../../../../../src/features/kill-sheet-list/kill-sheets-screen";

@@ -1,0 +1,1 @@
+export { VolumesScreen as default } from "../../../../../src/features/volumes/volumes-screen";

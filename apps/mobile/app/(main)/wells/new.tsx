@@ -1,0 +1,1 @@
+export { NewWellScreen as default } from "../../../src/features/wells/well-form-screen";

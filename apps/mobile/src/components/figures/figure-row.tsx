@@ -1,0 +1,35 @@
+import { Caption, Text } from "@standpipe/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { FigurePressable, type FigureProps } from "./figure-pressable";
+import { FigureValue } from "./figure-value";
+
+interface FigureRowProps extends FigureProps {
+  readonly variant?: "smallFigure" | "value";
+  readonly note?: string;
+}
+
+/** A figure as a row of a ListCard. */
+export function FigureRow({ figure, secondaryFigure, variant = "value", note }: FigureRowProps): ReactElement {
+  const hasValue = figure.value !== undefined;
+  return (
+    <FigurePressable figure={figure} secondaryFigure={secondaryFigure} className="min-h-12 justify-center px-4 py-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="shrink grow basis-24">
+          <Text variant="rowTitle">{figure.label}</Text>
+          {hasValue ? note !== undefined && <Caption>{note}</Caption> : <FigureValue figure={figure} />}
+        </View>
+        {hasValue && (
+          <View className="max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
+            <FigureValue figure={figure} variant={variant} />
+            {secondaryFigure?.value !== undefined && (
+              <View className="min-w-18 items-end">
+                <FigureValue figure={secondaryFigure} />
+              </View>
+            )}
+          </View>
+        )}
+      </View>
+    </FigurePressable>
+  );
+}

@@ -1,0 +1,45 @@
+import { Caption, Icon, Text } from "@standpipe/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { FigurePressable, type FigureProps } from "./figure-pressable";
+import { FigureValue } from "./figure-value";
+
+interface FigureTileProps extends FigureProps {
+  /** `leadFigure` is for the one figure that the user came for. */
+  readonly variant?: "leadFigure" | "figure" | "smallFigure";
+  /** Replaces the figure's label where space is short. */
+  readonly shortLabel?: string;
+  readonly note?: string;
+}
+
+/** A figure on its own card. Put several in a FigureTileRow. */
+export function FigureTile({
+  figure,
+  secondaryFigure,
+  variant = "figure",
+  shortLabel,
+  note,
+}: FigureTileProps): ReactElement {
+  const isLead = variant === "leadFigure";
+  const label = shortLabel ?? figure.label;
+  return (
+    <FigurePressable
+      figure={figure}
+      secondaryFigure={secondaryFigure}
+      className={`grow rounded-card bg-card py-3 ${variant === "smallFigure" ? "px-3" : "px-4"}`}
+    >
+      {isLead ? (
+        <View className="flex-row items-center gap-2">
+          <Text color="muted-foreground" className="flex-1">
+            {label}
+          </Text>
+          {figure.formula && figure.value !== undefined && <Icon name="function-variant" />}
+        </View>
+      ) : (
+        <Caption>{label}</Caption>
+      )}
+      <FigureValue figure={figure} variant={variant} color={isLead ? "primary" : "foreground"} />
+      {note !== undefined && <Caption>{note}</Caption>}
+    </FigurePressable>
+  );
+}

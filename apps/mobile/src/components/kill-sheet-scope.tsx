@@ -1,0 +1,43 @@
+import { calculateKillSheet, type KillSheetResults, type SnapshotChange } from "@standpipe/engine";
+import { useRequiredContext } from "@standpipe/ui";
+import { useLocalSearchParams } from "expo-router";
+import { createContext, useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { useCollection } from "../state/app-store-context";
+import { listKillSheetChanges, useKillSheetEntries, type KillSheetEntry } from "../state/kill-sheets";
+import type { Well } from "../state/well-assembly";
+import { useWell } from "../state/wells";
+import type { KillSheet } from "../storage/schemas/kill-sheet";
+import { NotFoundScreen } from "./not-found-screen";
+
+export interface RouteKillSheet extends KillSheetEntry {
+  /** The well as it is now. The sheet's figures come from `sheet.snapshot`. */
+  readonly well: Well;
+  readonly results: KillSheetResults;
+  /** Not empty for a draft. */
+  readonly changes: readonly SnapshotChange[];
+}
+
+const RouteKillSheetContext = createContext<RouteKillSheet | undefined>(undefined);
+
+function useKillSheetResults(sheet: KillSheet | undefined): KillSheetResults | undefined {
+  const result = useMemo(() => sheet && calculateKillSheet(sheet.snapshot, sheet), [sheet]);
+  return result?.ok ? result.value : undefined;
+}
+
+/** Provides the kill sheet that the route's `sheetId` names, or shows the not-found screen. */
+export function KillSheetScope({ children }: PropsWithChildren): ReactElement {
+  const { sheetId } = useLocalSearchParams<{ sheetId: string }>();
+  const entry = useKillSheetEntries().find(({ sheet }) => sheet.id === sheetId);
+  const sheet = entry?.sheet;
+  const well = useWell(sheet?.wellId);
+  const pumps = useCollection("pumps");
+  const results = useKillSheetResults(sheet);
+  if (!entry || !well || !results) return <NotFoundScreen />;
+
+  const value = { ...entry, well, results, changes: listKillSheetChanges(entry, well, pumps) };
+  return <RouteKillSheetContext value={value}>{children}</RouteKillSheetContext>;
+}
+
+export function useRouteKillSheet(): RouteKillSheet {
+  return useRequiredContext(RouteKillSheetContext, "KillSheetScope");
+}

@@ -1,0 +1,3 @@
+export { BitDepthCard, BitDepthRow } from "./components/bit-depth-row";
+export { GeometryNeededState } from "./components/geometry-needed-state";
+export { GeometryNotices } from "./components/geometry-notices";

@@ -1,0 +1,35 @@
+import { IconBadge, Section, Text, WrappingRow, type IconName } from "@standpipe/ui";
+import { router, type Href } from "expo-router";
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+
+interface Tool {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly href: Href;
+}
+
+const TOOLS: readonly Tool[] = [{ label: "Pumps", icon: "pump", href: "/pumps" }];
+
+export function ToolTiles(): ReactElement {
+  return (
+    <Section title="Tools">
+      <WrappingRow minimumItemWidth={158}>
+        {TOOLS.map(({ label, icon, href }) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            className="min-h-16 grow flex-row items-center gap-2 rounded-card bg-card py-3 pr-1 pl-3 active:opacity-70"
+            onPress={() => router.navigate(href)}
+          >
+            <IconBadge name={icon} />
+            <Text variant="rowTitle" className="flex-1">
+              {label}
+            </Text>
+          </Pressable>
+        ))}
+      </WrappingRow>
+    </Section>
+  );
+}

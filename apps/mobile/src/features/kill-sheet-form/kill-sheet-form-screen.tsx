@@ -1,0 +1,73 @@
+import { Button, Card, Screen } from "@standpipe/ui";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { FieldRow } from "../../components/form/field-row";
+import { useRouteKillSheet } from "../../components/kill-sheet-scope";
+import { ScreenHeader } from "../../components/screen-header";
+import { useRouteWell } from "../../components/well-scope";
+import { formatClockTime } from "../../presentation/time-formats";
+import { useServices } from "../../services/services";
+import { useCollection } from "../../state/app-store-context";
+import { LiveKillMudWeight } from "./components/live-kill-mud-weight";
+import { PreRecordedRows } from "./components/pre-recorded-rows";
+import { createInitialSheet, listIncompleteGroups } from "./kill-sheet-form";
+import { useKillSheetFormController, type KillSheetFormOptions } from "./use-kill-sheet-form-controller";
+
+function KillSheetFormScreen(options: KillSheetFormOptions): ReactElement {
+  const controller = useKillSheetFormController(options);
+  const { form, well, sheet, calculateSheet } = controller;
+  const incompleteGroups = listIncompleteGroups(options.initialSheet);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Kill Sheet" subtitle={`${well.name} · Kick at ${formatClockTime(sheet.kickTime)}`} />
+      }
+      footer={
+        <View className="flex-row items-center gap-2">
+          <LiveKillMudWeight form={form} tvd={sheet.snapshot.tvdBit} />
+          <Button label="Calculate" className="min-w-[48%]" onPress={calculateSheet} />
+        </View>
+      }
+    >
+      <Card>
+        <FieldRow
+          form={form}
+          names={["sidpp", "sicp", "pitGain"]}
+          hasAutoFocus={sheet.sidpp === undefined}
+          isLastRow={incompleteGroups.length === 0}
+        />
+      </Card>
+      <PreRecordedRows controller={controller} incompleteGroups={incompleteGroups} />
+    </Screen>
+  );
+}
+
+export function NewKillSheetScreen(): ReactElement {
+  const { generateId, getTimestamp } = useServices();
+  const well = useRouteWell();
+  const pumps = useCollection("pumps");
+  const [initialSheet] = useState(() => createInitialSheet(generateId(), well, pumps, getTimestamp()));
+  return (
+    <KillSheetFormScreen
+      well={well}
+      initialSheet={initialSheet}
+      sheetStatus="new"
+      onCalculated={(sheetId) => router.replace(`/kill-sheets/${sheetId}`)}
+    />
+  );
+}
+
+export function EditKillSheetScreen(): ReactElement {
+  const { well, sheet, changes, isStored } = useRouteKillSheet();
+  const unchangedStatus = isStored ? "current" : "new";
+  return (
+    <KillSheetFormScreen
+      well={well}
+      initialSheet={sheet}
+      sheetStatus={changes.length > 0 ? "draft" : unchangedStatus}
+      onCalculated={(sheetId) => router.dismissTo(`/kill-sheets/${sheetId}`)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { Badge, ListRow } from "@standpipe/ui";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { QuantityValue } from "../../../components/quantity-value";
+import type { WellProps } from "../../../components/well-scope";
+import { formatDateTime } from "../../../presentation/time-formats";
+import { useCollection } from "../../../state/app-store-context";
+import { listKillSheetChanges, type KillSheetEntry } from "../../../state/kill-sheets";
+import { useQuantityFormatter } from "../../../state/settings";
+
+interface KillSheetListItemProps extends WellProps {
+  readonly entry: KillSheetEntry;
+}
+
+export function KillSheetListItem({ entry, well }: KillSheetListItemProps): ReactElement {
+  const { id, kickTime, sidpp, results, snapshot } = entry.sheet;
+  const { formatText } = useQuantityFormatter(snapshot.unitSystem);
+  const isDraft = listKillSheetChanges(entry, well, useCollection("pumps")).length > 0;
+
+  return (
+    <ListRow
+      title={formatDateTime(kickTime)}
+      description={isDraft ? "Recalculate before use" : `SIDPP ${formatText(sidpp, "pressure", "entered")}`}
+      hasWarning={isDraft}
+      value={
+        <>
+          <QuantityValue
+            value={results.kmw}
+            quantity="density"
+            rounding="up"
+            unitSystem={snapshot.unitSystem}
+            suffix="kill mud"
+          />
+          {isDraft && <Badge label="Draft" color="warning" />}
+          {entry.saveStatus === "failed" && <Badge label="Not saved" color="destructive" />}
+        </>
+      }
+      onPress={() => router.navigate(`/kill-sheets/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { QuantityFormatter } from "@standpipe/engine";
+import { Notice } from "@standpipe/ui";
+import type { ReactElement } from "react";
+import { FigureTile } from "../../../components/figures/figure-tile";
+import { FigureTileRow } from "../../../components/figures/figure-tile-row";
+import type { PumpingFigures } from "../../../presentation/figures/volume-figures";
+import type { SheetData } from "../../../presentation/kill-sheet/sheet-data";
+import { describeKillSheetWarning, getWarningSeverity } from "../../../presentation/kill-sheet/warning-messages";
+import { useQuantityFormatter } from "../../../state/settings";
+import { MaaspCard } from "./maasp-card";
+import type { SheetViewProps } from "./sheet-view-props";
+
+function describeWeightUp(
+  { well: { mudWeight }, results: { kmw = mudWeight } }: SheetData,
+  { formatText }: QuantityFormatter,
+): string {
+  if (kmw === mudWeight) return "No weight-up needed";
+  return `Up ${formatText(kmw - mudWeight, "density", "up")} from ${formatText(mudWeight, "density", "entered")}`;
+}
+
+export function KeyFigures({ data, figures }: SheetViewProps): ReactElement {
+  const formatter = useQuantityFormatter(data.well.unitSystem);
+  const { pressures, segments } = figures;
+  const { scrSpm } = data.input;
+
+  function describeDuration({ strokes, minutes }: PumpingFigures): string | undefined {
+    if (strokes.value === undefined) return undefined;
+    if (minutes.value === undefined || scrSpm === undefined) return "Time needs the slow rate";
+    return `${formatter.formatText(minutes.value, "minutes")} at ${formatter.formatText(scrSpm, "pumpRate", "entered")}`;
+  }
+
+  return (
+    <>
+      <FigureTile figure={pressures.kmw} variant="leadFigure" note={describeWeightUp(data, formatter)} />
+      {data.results.warnings.map((warning) => (
+        <Notice
+          key={warning.code}
+          severity={getWarningSeverity(warning)}
+          {...describeKillSheetWarning(warning, formatter)}
+        />
+      ))}
+      <FigureTileRow>
+        <FigureTile figure={pressures.icp} />
+        <FigureTile figure={pressures.fcp} />
+      </FigureTileRow>
+      <FigureTileRow>
+        {[segments.surfaceToBit, segments.total].map((segment) => (
+          <FigureTile
+            key={segment.strokes.label}
+            figure={segment.strokes}
+            secondaryFigure={segment.minutes}
+            note={describeDuration(segment)}
+          />
+        ))}
+      </FigureTileRow>
+      <MaaspCard data={data} figures={figures} />
+    </>
+  );
+}

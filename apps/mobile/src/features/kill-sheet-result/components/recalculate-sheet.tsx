@@ -1,0 +1,67 @@
+import { Button, Caption, SegmentedControl, Sheet, Text } from "@standpipe/ui";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import type { RouteKillSheet } from "../../../components/kill-sheet-scope";
+import { useCollection } from "../../../state/app-store-context";
+import { rebaseKillSheet } from "../../../state/kill-sheets";
+import { useQuantityFormatter } from "../../../state/settings";
+import { useKillSheetActions } from "../../../state/use-kill-sheet-actions";
+import { describeSnapshotChange, describeValueChange } from "../change-messages";
+
+interface RecalculateSheetProps {
+  readonly routeSheet: RouteKillSheet;
+  readonly onClose: () => void;
+}
+
+export function RecalculateSheet({
+  routeSheet: { sheet, well, changes },
+  onClose,
+}: RecalculateSheetProps): ReactElement {
+  const pumps = useCollection("pumps");
+  const formatter = useQuantityFormatter(well.unitSystem);
+  const { commitSheet } = useKillSheetActions();
+  const [mudWeightSource, setMudWeightSource] = useState<"shutIn" | "well">("shutIn");
+
+  const shutInMudWeight = sheet.snapshot.mudWeight;
+  const content = rebaseKillSheet(sheet, well, pumps, mudWeightSource === "well" ? well.mudWeight : shutInMudWeight);
+  const lotChanges =
+    content.lotEmw === sheet.lotEmw
+      ? []
+      : [describeValueChange({ property: "lotEmw", oldValue: sheet.lotEmw, newValue: content.lotEmw }, formatter)];
+
+  function handleRecalculate(): void {
+    if (commitSheet(content)) onClose();
+  }
+
+  return (
+    <Sheet title="What has changed" onClose={onClose}>
+      <View className="gap-2 rounded-xl bg-input p-3">
+        {[...changes.map((change) => describeSnapshotChange(change, formatter)), ...lotChanges].map(
+          ({ label, text }) => (
+            <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-2">
+              <Text color="muted-foreground">{label}</Text>
+              <Text variant="bodyStrong" className="shrink">
+                {text}
+              </Text>
+            </View>
+          ),
+        )}
+      </View>
+      {well.mudWeight !== shutInMudWeight && (
+        <>
+          <SegmentedControl
+            label="Mud weight at shut-in"
+            options={[
+              { value: "shutIn", label: `Keep ${formatter.formatText(shutInMudWeight, "density", "entered")}` },
+              { value: "well", label: `Use ${formatter.formatText(well.mudWeight, "density", "entered")}` },
+            ]}
+            value={mudWeightSource}
+            onChange={setMudWeightSource}
+          />
+          <Caption>Use the new mud weight only if it was in the well when SIDPP was read.</Caption>
+        </>
+      )}
+      <Button label="Recalculate" onPress={handleRecalculate} />
+    </Sheet>
+  );
+}

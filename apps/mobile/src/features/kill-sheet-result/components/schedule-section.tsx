@@ -1,0 +1,67 @@
+import { Card, DataTable, Drawing, Notice, Section, SegmentedControl, useCardContentWidth } from "@standpipe/ui";
+import { useState, type ReactElement } from "react";
+import { drawLineChart } from "../../../presentation/chart/line-chart";
+import { createScheduleChart } from "../../../presentation/kill-sheet/schedule-chart";
+import { createCheckpointTable, createScheduleTable } from "../../../presentation/kill-sheet/schedule-tables";
+import { describeScheduleCorrection } from "../../../presentation/kill-sheet/warning-messages";
+import { useQuantityFormatter } from "../../../state/settings";
+import type { SheetViewProps } from "./sheet-view-props";
+
+const TITLE = "Drill pipe pressure, Wait and Weight";
+const STROKE_INTERVAL = 100;
+const SPACING_OPTIONS = [
+  { value: "steps", label: "10 steps" },
+  { value: "interval", label: `Every ${STROKE_INTERVAL} strokes` },
+] as const;
+
+interface ScheduleSectionProps extends Pick<SheetViewProps, "data"> {
+  readonly isForReferenceOnly?: boolean;
+}
+
+export function ScheduleSection({ data, isForReferenceOnly = false }: ScheduleSectionProps): ReactElement {
+  const width = useCardContentWidth();
+  const formatter = useQuantityFormatter(data.well.unitSystem);
+  const [spacing, setSpacing] = useState<"steps" | "interval">("steps");
+  const { scheduleCorrection, strokesToBit, segments } = data.results;
+  const surfaceLineStrokes = segments.surfaceLine?.strokes ?? 0;
+  const chart = createScheduleChart(data, formatter);
+  if (!chart) {
+    return (
+      <Section title={TITLE}>
+        <Notice severity="info" title="The schedule needs a slow rate pressure" detail="Tap Edit to add it." />
+      </Section>
+    );
+  }
+
+  return (
+    <Section title={TITLE}>
+      {isForReferenceOnly && (
+        <Notice
+          severity="warning"
+          title="Not for the first circulation"
+          detail="Following this schedule with original mud underbalances the well."
+        />
+      )}
+      {scheduleCorrection && (
+        <Notice severity="warning" {...describeScheduleCorrection(scheduleCorrection, formatter)} />
+      )}
+      <Card>
+        <Drawing {...drawLineChart({ ...chart, width, height: 176 })} summary={chart.summary} />
+      </Card>
+      {surfaceLineStrokes > 0 && (
+        <Notice
+          severity="info"
+          title={`Hold ICP for the first ${formatter.formatQuantity(surfaceLineStrokes, "strokes").value} strokes`}
+          detail="They fill the surface line. Then zero the counter."
+        />
+      )}
+      <DataTable {...createScheduleTable(data, formatter, spacing === "interval" ? STROKE_INTERVAL : undefined)} />
+      {strokesToBit !== undefined && (
+        <SegmentedControl label="Schedule rows" options={SPACING_OPTIONS} value={spacing} onChange={setSpacing} />
+      )}
+      {scheduleCorrection && (
+        <DataTable hasWideFirstColumn {...createCheckpointTable(data, scheduleCorrection, formatter)} />
+      )}
+    </Section>
+  );
+}

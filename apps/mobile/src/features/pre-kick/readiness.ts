@@ -1,0 +1,20 @@
+import { createKillPath } from "@standpipe/engine";
+import { findExpiryCause, selectPreKickData } from "../../state/pre-kick-data";
+import type { Well } from "../../state/well-assembly";
+import type { Pump } from "../../storage/schemas/pump";
+
+/** Returns what a complete kill sheet would still need, besides the kick readings, in the crew's words. */
+export function listMissingPreKickData(well: Well, pumps: readonly Pump[], timestamp: number): string[] {
+  const { pump, slowRate, input } = selectPreKickData(well, pumps, timestamp);
+  const isSubsea = well.bopType === "subsea";
+  const checks: [string, boolean][] = [
+    ["complete geometry", !createKillPath(well)],
+    ["a pump", !pump],
+    ["a slow rate", !slowRate],
+    ["a current slow rate", slowRate !== undefined && findExpiryCause(slowRate, well, pumps, timestamp) !== undefined],
+    ["choke line friction", isSubsea && input.chokeLineFriction === undefined],
+    ["the LOT/FIT", input.lotEmw === undefined],
+    ["the choke line", isSubsea && (input.chokeLineId === undefined || input.chokeLineLength === undefined)],
+  ];
+  return checks.filter(([, isMissing]) => isMissing).map(([name]) => name);
+}

@@ -1,0 +1,3 @@
+export { createKillSheetReport } from "./kill-sheet-report";
+export { createPreKickReport } from "./pre-kick-report";
+export { PrintButton } from "./print-button";

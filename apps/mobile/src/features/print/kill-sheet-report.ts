@@ -1,0 +1,84 @@
+import { createQuantityFormatter, type DisplaySettings, type KillMethod } from "@standpipe/engine";
+import type { RouteKillSheet } from "../../components/kill-sheet-scope";
+import { listKillSteps } from "../../presentation/kill-sheet/kill-steps";
+import { createScheduleChart } from "../../presentation/kill-sheet/schedule-chart";
+import { createCheckpointTable } from "../../presentation/kill-sheet/schedule-tables";
+import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
+import { describeScheduleCorrection } from "../../presentation/kill-sheet/warning-messages";
+import { KILL_METHOD_LABELS } from "../../presentation/labels";
+import { formatWellSubtitle } from "../../presentation/well-subtitle";
+import { createChartBlock } from "./chart-block";
+import { createHtml } from "./html";
+import {
+  createColumnsBlock,
+  createTableBlocks,
+  createTitledBlock,
+  createWarningBlock,
+  estimateRowHeight,
+  REPORT_METRICS,
+  sumHeights,
+  type ReportBlock,
+} from "./report-blocks";
+import type { Report } from "./report-document";
+import { createScheduleBlocks, createSummaryBlocks, createWorkingBlocks, type PrintedSheet } from "./sheet-parts";
+
+const CHART_SIZE = { width: 345, height: 280 } as const;
+
+const DRAFT_BLOCK = createWarningBlock({
+  title: "DRAFT: out of date",
+  detail: "The well or the pump has changed since this sheet was calculated. Recalculate it before use.",
+});
+
+function createStepsBlock({ data, figures, display }: PrintedSheet, method: KillMethod): ReportBlock {
+  const steps = listKillSteps(method, data, figures, display).map(({ detail }, index) => `${index + 1}. ${detail}`);
+  return createTitledBlock(`Steps, ${KILL_METHOD_LABELS[method]} method`, {
+    html: createHtml`${steps.map((step) => createHtml`<p>${step}</p>`)}`,
+    height: sumHeights(steps.map((step) => ({ height: estimateRowHeight(step) - REPORT_METRICS.rowPadding }))),
+  });
+}
+
+function createPumpingBlocks(sheet: PrintedSheet): ReportBlock[] {
+  const { data, display } = sheet;
+  const formatter = createQuantityFormatter(data.well.unitSystem, display);
+  const correction = data.results.scheduleCorrection;
+  const chart = createScheduleChart(data, formatter);
+  const chartTitle = correction ? "Corrected (solid) and straight line (dashed)" : "Pressure chart";
+  const scheduleBlock = createColumnsBlock(
+    createScheduleBlocks(sheet),
+    chart ? [createChartBlock(chartTitle, { ...chart, ...CHART_SIZE })] : [],
+  );
+  if (!correction) return [scheduleBlock];
+
+  return [
+    createWarningBlock(describeScheduleCorrection(correction, formatter)),
+    scheduleBlock,
+    ...createTableBlocks("Crossovers and survey points", createCheckpointTable(data, correction, formatter)),
+  ];
+}
+
+export function createKillSheetReport(
+  { well, sheet, results, changes, saveStatus }: RouteKillSheet,
+  method: KillMethod,
+  display: DisplaySettings,
+): Report {
+  const data = { well: sheet.snapshot, input: sheet, results };
+  const printedSheet = { data, figures: createSheetFigures(data), display, pumpName: sheet.pumpName };
+  const isDraft = changes.length > 0;
+  return {
+    kind: "Kill sheet",
+    wellName: well.name,
+    wellDescription: formatWellSubtitle(sheet.snapshot, display),
+    timeLabel: "Kick at",
+    time: sheet.kickTime,
+    statusLabel: [isDraft && "DRAFT", saveStatus === "failed" && "Not saved"].filter(Boolean).join(", "),
+    parts: [
+      [
+        ...(isDraft ? [DRAFT_BLOCK] : []),
+        ...createSummaryBlocks(printedSheet),
+        ...createPumpingBlocks(printedSheet),
+        createStepsBlock(printedSheet, method),
+      ],
+      createWorkingBlocks(printedSheet),
+    ],
+  };
+}

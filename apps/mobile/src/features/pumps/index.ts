@@ -1,0 +1,2 @@
+export { PumpPicker } from "./components/pump-picker";
+export { PumpSheet } from "./components/pump-sheet";

@@ -1,0 +1,1 @@
+export { useWellDeletion } from "./use-well-deletion";

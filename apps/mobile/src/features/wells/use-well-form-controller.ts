@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useAppForm, useIsFormEdited, type AppForm } from "../../components/form/use-app-form";
+import { useDiscardGuard } from "../../components/form/use-discard-guard";
+import { navigateBack } from "../../components/navigate-back";
+import { useServices } from "../../services/services";
+import { useQuantityFormatter, useSettings } from "../../state/settings";
+import { useRecordUpdates } from "../../state/use-record-updates";
+import type { Well } from "../../state/well-assembly";
+import { createWell, updateWell } from "../../state/wells";
+import { useWellDeletion } from "./use-well-deletion";
+import { applyWellForm, createEmptyWellBase, findWellIssue, WELL_FIELDS, type WellFormValues } from "./well-form";
+
+export interface WellFormSource {
+  /** The well to edit. Without it, Save creates a well. */
+  readonly storedWell?: Well;
+  /** What a new well starts from. */
+  readonly template?: Well;
+}
+
+interface WellFormController {
+  readonly form: AppForm<typeof WELL_FIELDS>;
+  readonly saveWell: () => Promise<void>;
+  readonly deleteWell: () => Promise<void>;
+}
+
+export function useWellFormController({ storedWell, template }: WellFormSource): WellFormController {
+  const { generateId } = useServices();
+  const { unitSystem } = useSettings();
+  const { saveUpdate } = useRecordUpdates();
+  const confirmWellDeletion = useWellDeletion();
+  const [newWellId] = useState(generateId);
+
+  const initialWell = storedWell ?? template;
+  const base = initialWell ?? createEmptyWellBase({ id: newWellId, unitSystem });
+  const formatter = useQuantityFormatter(base.unitSystem);
+  const form = useAppForm({
+    fields: WELL_FIELDS,
+    unitSystem: base.unitSystem,
+    initialValues: initialWell ?? { bopType: "surface" },
+    findIssue: (values) => findWellIssue(applyWellForm(base, values), initialWell, formatter),
+  });
+  const disableDiscardGuard = useDiscardGuard(useIsFormEdited(form));
+
+  async function saveEditedWell(wellId: string, values: WellFormValues): Promise<boolean> {
+    if (!(await saveUpdate(updateWell(wellId, (well) => applyWellForm(well, values))))) return false;
+    disableDiscardGuard();
+    navigateBack();
+    return true;
+  }
+
+  async function saveNewWell(values: WellFormValues): Promise<boolean> {
+    if (!(await saveUpdate(createWell({ ...applyWellForm(base, values), id: newWellId })))) return false;
+    disableDiscardGuard();
+    router.dismissTo("/");
+    router.push(`/wells/${newWellId}/geometry`);
+    return true;
+  }
+
+  return {
+    form,
+    saveWell: () =>
+      form.submitValues((values) => (storedWell ? saveEditedWell(storedWell.id, values) : saveNewWell(values))),
+    deleteWell: async () => {
+      if (!storedWell || !(await confirmWellDeletion(storedWell))) return;
+      disableDiscardGuard();
+      router.dismissTo("/");
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { Well } from "../../state/well-assembly";
+import { MAXIMUM_NAME_LENGTH } from "../../storage/schemas/primitives";
+
+const COPY_SUFFIX = " copy";
+
+/** Returns a well's data for a duplicate. A leak-off test and slow rates belong to the hole in which they were taken. */
+export function createWellCopy(well: Well): Well {
+  return {
+    ...well,
+    name: `${well.name.slice(0, MAXIMUM_NAME_LENGTH - COPY_SUFFIX.length)}${COPY_SUFFIX}`,
+    leakOffTest: undefined,
+    slowRates: [],
+    depthUpdatedAt: undefined,
+    mudWeightUpdatedAt: undefined,
+  };
+}

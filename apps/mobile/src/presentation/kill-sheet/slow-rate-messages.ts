@@ -1,0 +1,29 @@
+import type { FormattedQuantity, QuantityFormatter, SlowRateExpiryCause } from "@standpipe/engine";
+import type { SlowRate } from "../../storage/schemas/pre-kick";
+import { formatAge } from "../time-formats";
+
+const EXPIRY_TEXTS: Readonly<Record<Exclude<SlowRateExpiryCause, "age">, string>> = {
+  mudWeight: "mud weight has changed",
+  pumpOutput: "pump output has changed",
+  depth: "depth has changed",
+};
+
+/** Returns "Taken 2 hours ago", or why the rate is old. */
+export function describeSlowRateAge(
+  { recordedAt }: SlowRate,
+  expiryCause: SlowRateExpiryCause | undefined,
+  currentTimestamp: number,
+): string {
+  const age = formatAge(recordedAt, currentTimestamp);
+  if (!expiryCause) return `Taken ${age}`;
+  return expiryCause === "age" ? `Old: taken ${age}` : `Old: taken ${age}, ${EXPIRY_TEXTS[expiryCause]}`;
+}
+
+/** Returns "600" and "psi at 30 SPM". */
+export function formatSlowRate(
+  { scrPressure, scrSpm }: Pick<SlowRate, "scrPressure" | "scrSpm">,
+  { formatQuantity, formatText }: QuantityFormatter,
+): FormattedQuantity {
+  const { value, unit } = formatQuantity(scrPressure, "pressure", "entered");
+  return { value, unit: `${unit} at ${formatText(scrSpm, "pumpRate", "entered")}` };
+}

@@ -1,0 +1,11 @@
+import { findUnitPresetName, type DisplaySettings, type WellModel } from "@standpipe/engine";
+import { BOP_TYPE_LABELS, UNIT_SYSTEM_LABELS } from "./labels";
+
+const DISPLAY_NAMES = { field: "field", metric: "metric", northSea: "North Sea units", custom: "your units" } as const;
+
+/** Returns "Surface · Field units", and adds "shown in metric" where the display units differ from the well's. */
+export function formatWellSubtitle({ bopType, unitSystem }: WellModel, { units }: DisplaySettings): string {
+  const presetName = findUnitPresetName(units) ?? "custom";
+  const suffix = presetName === unitSystem ? "" : `, shown in ${DISPLAY_NAMES[presetName]}`;
+  return `${BOP_TYPE_LABELS[bopType]} · ${UNIT_SYSTEM_LABELS[unitSystem]} units${suffix}`;
+}
