@@ -1,0 +1,22 @@
+import type { Services } from "@standpipe/mobile/src/services/services";
+import { TextInput } from "react-native";
+import { createScenarioServices } from "../scenarios/scenarios";
+import { BrowserDateTimePicker } from "./browser-date-time-picker";
+import { browserPdfService } from "./browser-pdf-service";
+import { enlargeText } from "./large-text";
+
+/** Replaces the services that a browser lacks. `?scenario=` replaces the stored data, in memory only. */
+export function createBrowserServices(deviceServices: Services): Services {
+  // BottomSheetTextInput calls this on blur, and react-native-web has only its deprecated predecessor.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  const parameters = new URLSearchParams(window.location.search);
+  if (parameters.has("largeText")) enlargeText();
+
+  return {
+    ...deviceServices,
+    pdf: browserPdfService,
+    DateTimePicker: BrowserDateTimePicker,
+    ...createScenarioServices(parameters),
+  };
+}

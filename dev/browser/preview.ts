@@ -1,0 +1,101 @@
+import type { UnitPresetName } from "@standpipe/engine";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import path from "node:path";
+import { chromium, type Browser, type Page } from "playwright-core";
+import sirv from "sirv";
+import which from "which";
+import type { ScenarioName } from "../scenarios/scenarios";
+
+export interface PhoneOptions {
+  readonly width?: 320 | 390 | 430;
+  readonly theme?: "light" | "dark";
+  readonly units?: UnitPresetName;
+  readonly hasLongNames?: boolean;
+  readonly hasLargeText?: boolean;
+}
+
+export interface PageOptions extends PhoneOptions {
+  readonly path: string;
+  /** Without it, the app starts as a fresh install. */
+  readonly scenario?: ScenarioName;
+}
+
+export interface Preview {
+  readonly origin: string;
+  /** Returns a blank page on a phone of its own. Closing the page discards its storage. */
+  readonly createPhone: (options: PhoneOptions) => Promise<Page>;
+  readonly loadScreen: (page: Page, options: PageOptions) => Promise<void>;
+  /** `createPhone`, then `loadScreen`. */
+  readonly openScreen: (options: PageOptions) => Promise<Page>;
+  readonly close: () => Promise<void>;
+}
+
+const PHONES = {
+  320: { height: 568, insets: { top: 20, bottom: 0 } },
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+  430: { height: 932, insets: { top: 59, bottom: 34 } },
+} as const;
+
+const ACTION_TIMEOUT_MILLISECONDS = 20_000;
+
+/** Uses the browser that `CHROMIUM_PATH` names, or `chromium` on the PATH. */
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") });
+}
+
+function createQuery({ scenario, units, hasLongNames, hasLargeText }: PageOptions): URLSearchParams {
+  return new URLSearchParams({
+    ...(scenario && { scenario }),
+    ...(units && { units }),
+    ...(hasLongNames && { longNames: "1" }),
+    ...(hasLargeText && { largeText: "1" }),
+  });
+}
+
+/** Serves the exported preview to Chromium. `PREVIEW_URL` selects a running `npm run dev` instead. */
+export async function startPreview(): Promise<Preview> {
+  const server = createServer(sirv(path.join(__dirname, "../dist"), { single: true, dev: true })).listen(
+    0,
+    "127.0.0.1",
+  );
+  await once(server, "listening");
+  const origin = process.env.PREVIEW_URL ?? `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const browser = await launchChromium();
+
+  async function createPhone({ width = 390, theme = "light" }: PhoneOptions): Promise<Page> {
+    const { height, insets } = PHONES[width];
+    const page = await browser.newPage({
+      viewport: { width, height },
+      deviceScaleFactor: 2,
+      hasTouch: true,
+      isMobile: true,
+      colorScheme: theme,
+    });
+    page.setDefaultTimeout(ACTION_TIMEOUT_MILLISECONDS);
+    const session = await page.context().newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    return page;
+  }
+
+  async function loadScreen(page: Page, options: PageOptions): Promise<void> {
+    await page.goto(`${origin}${options.path}?${createQuery(options)}`);
+    await page.getByRole("heading").first().waitFor();
+  }
+
+  return {
+    origin,
+    createPhone,
+    loadScreen,
+    openScreen: async (options) => {
+      const page = await createPhone(options);
+      await loadScreen(page, options);
+      return page;
+    },
+    close: async () => {
+      await browser.close();
+      server.close();
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { UNIT_PRESETS } from "@standpipe/engine";
+import type { Services } from "@standpipe/mobile/src/services/services";
+import type { RecordUpdate } from "@standpipe/mobile/src/state/record-update";
+import { selectUnitPreset } from "@standpipe/mobile/src/state/settings";
+import { updateWell } from "@standpipe/mobile/src/state/wells";
+import { MAXIMUM_NAME_LENGTH } from "@standpipe/mobile/src/storage/schemas/primitives";
+import type { Store } from "@standpipe/mobile/src/storage/store";
+import { createMemoryStore } from "../memory-store";
+import {
+  addPreparedWell,
+  addSampleKillSheet,
+  addSampleWells,
+  addUnpreparedWell,
+  getSample,
+  SAMPLES,
+} from "./sample-records";
+import { createStoredValues } from "./stored-values";
+
+interface Scenario {
+  readonly updates: readonly RecordUpdate[];
+  /** Replaces services with ones that fail. */
+  readonly injectFaults?: (store: Store) => Partial<Services>;
+}
+
+const LONG_NAME_SUFFIX = "North Kittiwake Extension Platform B Slot 14 Sidetrack T2 R1";
+
+const SAMPLE_KILL_SHEETS = [addSampleWells(), ...SAMPLES.map(({ description }) => addSampleKillSheet(description))];
+
+async function rejectRequest(): Promise<never> {
+  throw new Error("The scenario rejects this storage request");
+}
+
+/** The data that `?scenario=` loads in the browser preview. */
+const SCENARIOS = {
+  empty: { updates: [] },
+  "sample-wells": { updates: [addSampleWells()] },
+  "kill-sheets": { updates: SAMPLE_KILL_SHEETS },
+  "unprepared-wells": {
+    updates: SAMPLES.map(({ description }) =>
+      addUnpreparedWell(description, { holeSections: [], stringComponents: [], surveyStations: [] }),
+    ),
+  },
+  "geometry-issues": {
+    updates: [
+      addPreparedWell("vertical", {
+        holeSections: [
+          { kind: "casing", innerDiameter: 8.681, topMd: 0, bottomMd: 5000 },
+          { kind: "openHole", innerDiameter: 8.5, topMd: 6500, bottomMd: 10_000 },
+        ],
+        stringComponents: getSample("vertical").well.stringComponents.slice(1),
+      }),
+    ],
+  },
+  drafts: {
+    updates: [...SAMPLE_KILL_SHEETS, updateWell("vertical", (well) => ({ ...well, mudWeight: 11, tvdBit: 9950 }))],
+  },
+  warnings: {
+    updates: [
+      addPreparedWell("subsea"),
+      addSampleKillSheet("subsea", { sidpp: 1900, sicp: 1500, surfaceLineVolume: 12 }),
+    ],
+  },
+  "failing-writes": {
+    updates: [addSampleWells()],
+    injectFaults: (store) => ({ store: { ...store, set: rejectRequest } }),
+  },
+  "failing-reads": {
+    updates: [addSampleWells()],
+    injectFaults: (store) => ({
+      store: { ...store, get: (key) => (key === "killsheets" ? rejectRequest() : store.get(key)) },
+    }),
+  },
+} satisfies Record<string, Scenario>;
+
+export type ScenarioName = keyof typeof SCENARIOS;
+
+function requireKey<Key extends string>(
+  options: Readonly<Record<Key, unknown>>,
+  parameter: string,
+  value: string,
+): Key {
+  if (!(value in options))
+    throw new Error(`${parameter} must be one of ${Object.keys(options).join(", ")}, received ${value}`);
+  return value as Key;
+}
+
+const lengthenWellNames: RecordUpdate = ({ wells }) => ({
+  wells: wells.map((well) => ({ ...well, name: `${well.name} ${LONG_NAME_SUFFIX}`.slice(0, MAXIMUM_NAME_LENGTH) })),
+});
+
+/** Reads `scenario`, and with it `units` (a unit preset) and `longNames`. Without a scenario, nothing is replaced. */
+export function createScenarioServices(parameters: URLSearchParams): Partial<Services> {
+  const scenarioName = parameters.get("scenario");
+  if (scenarioName === null) return {};
+
+  const scenario: Scenario = SCENARIOS[requireKey(SCENARIOS, "scenario", scenarioName)];
+  const presetName = requireKey(UNIT_PRESETS, "units", parameters.get("units") ?? "field");
+  const updates = [
+    selectUnitPreset(presetName),
+    ...scenario.updates,
+    ...(parameters.has("longNames") ? [lengthenWellNames] : []),
+  ];
+  const store = createMemoryStore(createStoredValues(updates, Date.now()));
+  return { store, ...scenario.injectFaults?.(store) };
+}

@@ -1,0 +1,82 @@
+import { fillFields, selectOption, swipeLeft, tapControl } from "../browser/page-actions";
+import type { ScreenState } from "./screen-state";
+
+const HOME = { path: "/", scenario: "sample-wells" } as const;
+const NEW_WELL = { path: "/wells/new", scenario: "empty" } as const;
+const GEOMETRY = { path: "/wells/vertical/geometry", scenario: "sample-wells" } as const;
+const VOLUMES = { path: "/wells/vertical/volumes", scenario: "sample-wells" } as const;
+
+export const WELL_STATES: readonly ScreenState[] = [
+  { name: "disclaimer", path: "/" },
+  { name: "not-found", path: "/wells/deleted/geometry", scenario: "empty" },
+  { name: "home", ...HOME },
+  { name: "home-empty", path: "/", scenario: "empty" },
+  { name: "home-saving-paused", path: "/", scenario: "failing-reads" },
+  { name: "home-swiped", ...HOME, prepare: (page) => swipeLeft(page, page.getByRole("button", { name: /^Redbank/ })) },
+  { name: "well-form-new", ...NEW_WELL },
+  {
+    name: "well-form-invalid",
+    ...NEW_WELL,
+    units: "field",
+    prepare: async (page) => {
+      await selectOption(page, "BOP type", "Subsea");
+      await fillFields(page, { "Bit MD": "10,000", "Mud weight": "1200" });
+      await tapControl(page, "Save");
+    },
+  },
+  { name: "well-form-edit", path: "/wells/subsea/edit", scenario: "sample-wells" },
+  { name: "well-form-duplicate", path: "/wells/vertical/duplicate", scenario: "sample-wells" },
+  {
+    name: "well-form-failed",
+    path: "/wells/vertical/edit",
+    scenario: "failing-writes",
+    prepare: (page) => tapControl(page, "Save"),
+  },
+  {
+    name: "well-delete",
+    path: "/wells/vertical/edit",
+    scenario: "sample-wells",
+    prepare: (page) => tapControl(page, "Delete well"),
+  },
+  { name: "geometry", ...GEOMETRY },
+  { name: "geometry-subsea", ...GEOMETRY, path: "/wells/subsea/geometry" },
+  { name: "geometry-tapered", ...GEOMETRY, path: "/wells/tapered/geometry" },
+  { name: "geometry-horizontal", ...GEOMETRY, path: "/wells/horizontal/geometry" },
+  { name: "geometry-empty", ...GEOMETRY, scenario: "unprepared-wells" },
+  { name: "geometry-issues", ...GEOMETRY, scenario: "geometry-issues" },
+  {
+    name: "geometry-add-section",
+    ...GEOMETRY,
+    scenario: "unprepared-wells",
+    prepare: (page) => tapControl(page, "Add hole section"),
+  },
+  {
+    name: "geometry-component-error",
+    ...GEOMETRY,
+    units: "field",
+    prepare: async (page) => {
+      await tapControl(page, /^Collars/);
+      await fillFields(page, { OD: "9" });
+      await tapControl(page, "Save");
+    },
+  },
+  { name: "geometry-add-station", ...GEOMETRY, prepare: (page) => tapControl(page, "Add survey station") },
+  { name: "geometry-update-depth", ...GEOMETRY, prepare: (page) => tapControl(page, /^Update depth/) },
+  { name: "volumes", ...VOLUMES },
+  { name: "volumes-subsea", ...VOLUMES, path: "/wells/subsea/volumes" },
+  { name: "volumes-incomplete", ...VOLUMES, scenario: "geometry-issues" },
+  { name: "volumes-pump-picker", ...VOLUMES, prepare: (page) => tapControl(page, "Pump", "combobox") },
+  { name: "volumes-formula", ...VOLUMES, prepare: (page) => tapControl(page, /^Bottoms-up/) },
+  { name: "pumps", path: "/pumps", scenario: "sample-wells" },
+  { name: "pumps-empty", path: "/pumps", scenario: "empty" },
+  {
+    name: "pumps-add",
+    path: "/pumps",
+    scenario: "empty",
+    units: "field",
+    prepare: async (page) => {
+      await tapControl(page, "Add pump");
+      await fillFields(page, { Liner: "6", "Stroke length": "12", Efficiency: "97" });
+    },
+  },
+];

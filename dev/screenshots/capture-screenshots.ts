@@ -1,0 +1,56 @@
+import path from "node:path";
+import { parseArgs } from "node:util";
+import type { Page } from "playwright-core";
+import { startPreview, type PhoneOptions, type Preview } from "../browser/preview";
+import { SCREEN_STATES } from "../screen-states";
+import { enterScreenState, PHONE_VARIANTS, type ScreenState } from "../screen-states/screen-state";
+
+const OUTPUT_DIRECTORY = path.join(__dirname, "../output/screenshots");
+
+/** Makes the viewport as tall as the screen's scrolling content, unless a sheet or a dialog covers it. */
+async function revealScrollingContent(page: Page): Promise<void> {
+  const viewport = page.viewportSize();
+  if (!viewport || (await page.locator("[aria-modal=true]").count()) > 0) return;
+  const hiddenHeight = await page.evaluate(() =>
+    Math.max(
+      0,
+      ...[...document.querySelectorAll("div")]
+        .filter((element) => getComputedStyle(element).overflowY === "auto")
+        .map(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight),
+    ),
+  );
+  await page.setViewportSize({ ...viewport, height: viewport.height + hiddenHeight });
+}
+
+async function captureState(
+  preview: Preview,
+  state: ScreenState,
+  variantName: string,
+  variant: PhoneOptions,
+): Promise<void> {
+  const page = await preview.createPhone(variant);
+  page.on("pageerror", (error) => console.error(`${state.name}: ${error.message}`));
+  await enterScreenState(preview, page, state, variant);
+  await revealScrollingContent(page);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${state.name}.png`) });
+  await page.close();
+}
+
+/** `--name` and `--variant` are regular expressions that select what to capture. */
+async function captureScreenshots(): Promise<void> {
+  const { values } = parseArgs({
+    options: { name: { type: "string", default: "" }, variant: { type: "string", default: "" } },
+  });
+  const variants = Object.entries(PHONE_VARIANTS).filter(([variantName]) => variantName.match(values.variant));
+  const preview = await startPreview();
+  try {
+    for (const state of SCREEN_STATES.filter(({ name }) => name.match(values.name))) {
+      await Promise.all(variants.map(([variantName, variant]) => captureState(preview, state, variantName, variant)));
+    }
+  } finally {
+    await preview.close();
+  }
+  console.log(`Screenshots are in ${path.relative(process.cwd(), OUTPUT_DIRECTORY)}`);
+}
+
+void captureScreenshots();
