@@ -74,6 +74,8 @@ export async function startPreview(): Promise<Preview> {
       colorScheme: theme,
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MILLISECONDS);
+    // Keeps a running development server from reloading the page.
+    await page.routeWebSocket(/./, () => undefined);
     const session = await page.context().newCDPSession(page);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
     return page;

@@ -4,8 +4,9 @@ import type { RecordUpdate } from "@standpipe/mobile/src/state/record-update";
 import { selectUnitPreset } from "@standpipe/mobile/src/state/settings";
 import { updateWell } from "@standpipe/mobile/src/state/wells";
 import { MAXIMUM_NAME_LENGTH } from "@standpipe/mobile/src/storage/schemas/primitives";
-import type { Store } from "@standpipe/mobile/src/storage/store";
 import { createMemoryStore } from "../memory-store";
+import { HYDRAULICS_SCENARIOS } from "./hydraulics-scenarios";
+import { KILL_TRACKING_SCENARIOS } from "./kill-tracking-scenarios";
 import {
   addPreparedWell,
   addSampleKillSheet,
@@ -14,13 +15,9 @@ import {
   getSample,
   SAMPLES,
 } from "./sample-records";
+import type { Scenario } from "./scenario";
 import { createStoredValues } from "./stored-values";
-
-interface Scenario {
-  readonly updates: readonly RecordUpdate[];
-  /** Replaces services with ones that fail. */
-  readonly injectFaults?: (store: Store) => Partial<Services>;
-}
+import { TOOL_SCENARIOS } from "./tool-scenarios";
 
 const LONG_NAME_SUFFIX = "North Kittiwake Extension Platform B Slot 14 Sidetrack T2 R1";
 
@@ -70,6 +67,9 @@ const SCENARIOS = {
       store: { ...store, get: (key) => (key === "killsheets" ? rejectRequest() : store.get(key)) },
     }),
   },
+  ...HYDRAULICS_SCENARIOS,
+  ...KILL_TRACKING_SCENARIOS,
+  ...TOOL_SCENARIOS,
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -2,6 +2,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import type { Page } from "playwright-core";
 import { startPreview, type PhoneOptions, type Preview } from "../browser/preview";
+import { auditScreen } from "../browser/screen-audit";
 import { SCREEN_STATES } from "../screen-states";
 import { enterScreenState, PHONE_VARIANTS, type ScreenState } from "../screen-states/screen-state";
 
@@ -33,6 +34,7 @@ async function captureState(
   await enterScreenState(preview, page, state, variant);
   await revealScrollingContent(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${state.name}.png`) });
+  for (const fault of await auditScreen(page)) console.warn(`${variantName}/${state.name}: ${fault}`);
   await page.close();
 }
 
