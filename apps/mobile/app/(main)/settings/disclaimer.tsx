@@ -1,0 +1,1 @@
+export { DisclaimerReviewScreen as default } from "../../../src/features/disclaimer/disclaimer-review-screen";
