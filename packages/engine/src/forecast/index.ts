@@ -1,1 +1,3 @@
-export {};
+export * from "./forecast-casing-pressure";
+export { interpolateForecastSample, type ForecastSample } from "./forecast-sample";
+export type { MissingKillInputError } from "./kill-circulation";

@@ -1,0 +1,15 @@
+export interface MonitorClock {
+  /** Milliseconds since the Unix epoch, at the last tick. */
+  readonly timestamp: number;
+  /** Whether the ticks were interrupted after the stroke count was last confirmed. */
+  readonly hasGap: boolean;
+}
+
+const MAXIMUM_TICK_INTERVAL_MILLISECONDS = 30_000;
+
+/** A first tick, a late tick and a clock that runs backwards each start a gap. */
+export function advanceMonitorClock(clock: MonitorClock | undefined, timestamp: number): MonitorClock {
+  if (!clock) return { timestamp, hasGap: true };
+  const interval = timestamp - clock.timestamp;
+  return { timestamp, hasGap: clock.hasGap || interval < 0 || interval > MAXIMUM_TICK_INTERVAL_MILLISECONDS };
+}
