@@ -1,6 +1,7 @@
 import { joinValueAndUnit, SYSTEM_UNITS, type DisplaySettings, type UnitSystem } from "@standpipe/engine";
 import { describeUnavailableFigure, type Figure } from "../../presentation/figures/figure";
 import { explainFigure, formatFigure, formatPartialFormula } from "../../presentation/figures/figure-explanation";
+import { uncapitalizeLabel } from "../../presentation/text-formats";
 import { createHtml } from "./html";
 import {
   createRowBlocks,
@@ -12,7 +13,7 @@ import {
 
 const NO_HEADER: ReportBlock = { html: createHtml``, height: 0 };
 const KEY_FIGURES_HEIGHT = 50;
-const BLANK_FORMULA_HEIGHT = 50;
+const BLANK_FORMULA_HEIGHT = 41;
 const BLANK = "_____";
 
 /** A figure without a value is left blank, to be filled in by hand. */
@@ -35,7 +36,7 @@ export function createFigureListBlocks(
     const { label, quantity } = figure;
     const formatted = formatFigure(figure, display);
     if (!formatted && explainsMissingValues) {
-      const text = `${label}: ${describeUnavailableFigure(figure)}`;
+      const text = `${label} ${uncapitalizeLabel(describeUnavailableFigure(figure))}`;
       return {
         html: createHtml`<tr><td class="muted" colspan="2">${text}</td></tr>`,
         height: estimateRowHeight(text, 0.46),
@@ -61,7 +62,7 @@ export function createFormulaBlocks(figures: readonly Figure[], display: Display
     return [
       {
         html: createHtml`<tr><td class="value">${figure.label}</td><td class="text">${workingText}</td><td class="value">${resultText}</td></tr>`,
-        height: estimateRowHeight(workingText, resultRows.length > 1 ? 0.5 : 0.66),
+        height: estimateRowHeight(workingText, resultRows.length > 1 ? 0.54 : 0.7),
       },
     ];
   });

@@ -1,4 +1,10 @@
-import { calculatePreKickSheet, createQuantityFormatter, type DisplaySettings } from "@standpipe/engine";
+import {
+  calculatePreKickSheet,
+  createQuantityFormatter,
+  SCHEDULE_FRACTIONS,
+  type DisplaySettings,
+} from "@standpipe/engine";
+import { createFigureFactory, createFormula } from "../../presentation/figures/figure";
 import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
 import { formatDateTime } from "../../presentation/time-formats";
 import { formatWellSubtitle } from "../../presentation/well-subtitle";
@@ -54,6 +60,12 @@ export function createPreKickReport(
   const data = { well, input, results: calculatePreKickSheet(well, input) };
   const printedSheet = { data, figures: createSheetFigures(data), display, pumpName: pump?.name };
   const { kmw, icp, fcp, maaspAfter } = printedSheet.figures.pressures;
+  const scheduleStep = createFigureFactory(well.unitSystem).createResult({
+    label: "Drop per schedule row, on a straight line",
+    quantity: "pressure",
+    value: undefined,
+    formula: createFormula`(${icp} − ${fcp}) ÷ ${SCHEDULE_FRACTIONS.length - 1}`,
+  });
   return {
     kind: "Pre-kick sheet",
     wellName: well.name,
@@ -64,7 +76,7 @@ export function createPreKickReport(
       [
         ...createSummaryBlocks(printedSheet),
         createColumnsBlock(createScheduleBlocks(printedSheet), [
-          createBlankFormulaBlock([kmw, icp, fcp, maaspAfter], well.unitSystem),
+          createBlankFormulaBlock([kmw, icp, fcp, scheduleStep, maaspAfter], well.unitSystem),
         ]),
         ...createSlowRateBlocks(well, pumps, timestamp, display),
       ],

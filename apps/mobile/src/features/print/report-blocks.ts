@@ -22,8 +22,8 @@ interface ReportTable extends TableModel {
 
 /** Dimensions in points, which the style sheet and the height estimates share. */
 export const REPORT_METRICS = {
-  lineHeight: 10.5,
-  rowPadding: 2.5,
+  lineHeight: 9.75,
+  rowPadding: 2.25,
   writingRowHeight: 16,
   titleHeight: 15,
   blockGap: 7,

@@ -21,22 +21,25 @@ export function createReportStyles({ width, height, margin }: PdfDocument["page"
     th:first-child, td:first-child, td.text { text-align: left; }
     th { vertical-align: bottom; }
     i { font-style: normal; font-weight: normal; }
+    td.text { font-size: 8pt; }
     .leading, .strong { font-weight: bold; }
     .value { font-weight: bold; white-space: nowrap; }
     .muted { color: #444; }
     .writing td, tr.blank td { height: ${writingRowHeight}pt; }
     .writing td, .writing th { border: 0.5pt solid #777; }
+    .writing { table-layout: fixed; }
+    .writing th { padding: 0.75pt 2pt; font-size: 7.5pt; white-space: nowrap; }
     .writing td { font-size: 9.5pt; }
     .writing i { display: block; }
     .columns { display: flex; }
     .columns > div { flex: 1; min-width: 0; }
     .columns > div + div { margin-left: ${columnGap}pt; }
-    .warning { margin-top: 3pt; padding: 2pt 5pt; border: 0.75pt solid #000; border-left-width: 5pt; }
+    .warning { margin-top: 4.5pt; padding: 1.5pt 5pt; border: 0.75pt solid #000; border-left-width: 5pt; }
     .key-figures { display: flex; margin-top: ${blockGap}pt; border: 1pt solid #000; }
     .key-figures > div { flex: 1; padding: 4pt 6pt; white-space: nowrap; }
     .key-figures > div + div { border-left: 0.5pt solid #000; }
     .key-figures b { font-size: 17pt; line-height: 21pt; }
-    .blank-formula { padding: 4pt 0; border-top: 0.5pt solid #aaa; line-height: 20pt; }
+    .blank-formula { padding: 4pt 0; border-top: 0.5pt solid #aaa; line-height: 16pt; }
     .signature { padding-top: 16pt; }
     svg { display: block; }
     footer { font-size: 8pt; }
