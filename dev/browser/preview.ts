@@ -20,15 +20,13 @@ export interface PageOptions extends PhoneOptions {
   readonly path: string;
   /** Without it, the app starts as a fresh install. */
   readonly scenario?: ScenarioName;
+  readonly paperSize?: "a4" | "letter";
 }
 
 export interface Preview {
   readonly origin: string;
-  /** Returns a blank page on a phone of its own. Closing the page discards its storage. */
-  readonly createPhone: (options: PhoneOptions) => Promise<Page>;
-  readonly loadScreen: (page: Page, options: PageOptions) => Promise<void>;
-  /** `createPhone`, then `loadScreen`. */
-  readonly openScreen: (options: PageOptions) => Promise<Page>;
+  /** Loads a screen on a phone of its own. `addListeners` runs before the page loads. */
+  readonly openScreen: (options: PageOptions, addListeners?: (page: Page) => void) => Promise<Page>;
   readonly close: () => Promise<void>;
 }
 
@@ -45,10 +43,11 @@ export function launchChromium(): Promise<Browser> {
   return chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") });
 }
 
-function createQuery({ scenario, units, hasLongNames, hasLargeText }: PageOptions): URLSearchParams {
+function createQuery({ scenario, units, paperSize, hasLongNames, hasLargeText }: PageOptions): URLSearchParams {
   return new URLSearchParams({
     ...(scenario && { scenario }),
     ...(units && { units }),
+    ...(paperSize && { paperSize }),
     ...(hasLongNames && { longNames: "1" }),
     ...(hasLargeText && { largeText: "1" }),
   });
@@ -81,18 +80,13 @@ export async function startPreview(): Promise<Preview> {
     return page;
   }
 
-  async function loadScreen(page: Page, options: PageOptions): Promise<void> {
-    await page.goto(`${origin}${options.path}?${createQuery(options)}`);
-    await page.getByRole("heading").first().waitFor();
-  }
-
   return {
     origin,
-    createPhone,
-    loadScreen,
-    openScreen: async (options) => {
+    openScreen: async (options, addListeners) => {
       const page = await createPhone(options);
-      await loadScreen(page, options);
+      addListeners?.(page);
+      await page.goto(`${origin}${options.path}?${createQuery(options)}`);
+      await page.getByRole("heading").first().waitFor();
       return page;
     },
     close: async () => {

@@ -1,12 +1,13 @@
 import { UNIT_PRESETS } from "@standpipe/engine";
 import type { Services } from "@standpipe/mobile/src/services/services";
 import type { RecordUpdate } from "@standpipe/mobile/src/state/record-update";
-import { selectUnitPreset } from "@standpipe/mobile/src/state/settings";
+import { selectUnitPreset, updateSettings } from "@standpipe/mobile/src/state/settings";
 import { updateWell } from "@standpipe/mobile/src/state/wells";
 import { MAXIMUM_NAME_LENGTH } from "@standpipe/mobile/src/storage/schemas/primitives";
 import { createMemoryStore } from "../memory-store";
 import { HYDRAULICS_SCENARIOS } from "./hydraulics-scenarios";
 import { KILL_TRACKING_SCENARIOS } from "./kill-tracking-scenarios";
+import { addLargestWell, addManyWells } from "./large-records";
 import {
   addPreparedWell,
   addSampleKillSheet,
@@ -57,10 +58,17 @@ const SCENARIOS = {
       addSampleKillSheet("subsea", { sidpp: 1900, sicp: 1500, surfaceLineVolume: 12 }),
     ],
   },
+  "largest-well": { updates: [addLargestWell()] },
+  "many-wells": { updates: [addManyWells] },
   "failing-writes": {
     updates: [addSampleWells()],
     injectFaults: (store) => ({ store: { ...store, set: rejectRequest } }),
   },
+  "damaged-data": {
+    updates: [addSampleWells()],
+    injectFaults: (store) => ({ store: { ...store, get: async (key) => (key === "pumps" ? "[{" : store.get(key)) } }),
+  },
+  "failing-clock": { updates: [addSampleWells()], injectFaults: () => ({ getTimestamp: () => Number.NaN }) },
   "failing-reads": {
     updates: [addSampleWells()],
     injectFaults: (store) => ({
@@ -88,7 +96,7 @@ const lengthenWellNames: RecordUpdate = ({ wells }) => ({
   wells: wells.map((well) => ({ ...well, name: `${well.name} ${LONG_NAME_SUFFIX}`.slice(0, MAXIMUM_NAME_LENGTH) })),
 });
 
-/** Reads `scenario`, and with it `units` (a unit preset) and `longNames`. Without a scenario, nothing is replaced. */
+/** Reads `scenario`, and with it `units` (a unit preset), `paperSize` and `longNames`. */
 export function createScenarioServices(parameters: URLSearchParams): Partial<Services> {
   const scenarioName = parameters.get("scenario");
   if (scenarioName === null) return {};
@@ -97,6 +105,7 @@ export function createScenarioServices(parameters: URLSearchParams): Partial<Ser
   const presetName = requireKey(UNIT_PRESETS, "units", parameters.get("units") ?? "field");
   const updates = [
     selectUnitPreset(presetName),
+    updateSettings(() => ({ paperSize: parameters.get("paperSize") === "letter" ? "letter" : "a4" })),
     ...scenario.updates,
     ...(parameters.has("longNames") ? [lengthenWellNames] : []),
   ];

@@ -19,14 +19,15 @@ export const PHONE_VARIANTS = {
   "large-text": { width: 390, theme: "light", hasLargeText: true },
 } as const satisfies Record<string, PhoneOptions>;
 
-export async function enterScreenState(
-  preview: Preview,
-  page: Page,
+export async function openScreenState(
+  openScreen: Preview["openScreen"],
   state: ScreenState,
   variant: PhoneOptions,
-): Promise<void> {
-  await preview.loadScreen(page, { ...variant, ...state });
-  if (!state.prepare) return;
-  await state.prepare(page);
-  await waitForAnimations(page);
+): Promise<Page> {
+  const page = await openScreen({ ...variant, ...state });
+  if (state.prepare) {
+    await state.prepare(page);
+    await waitForAnimations(page);
+  }
+  return page;
 }

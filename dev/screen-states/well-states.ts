@@ -8,8 +8,17 @@ const VOLUMES = { path: "/wells/vertical/volumes", scenario: "sample-wells" } as
 
 export const WELL_STATES: readonly ScreenState[] = [
   { name: "disclaimer", path: "/" },
+  { name: "error", path: "/", scenario: "failing-clock" },
   { name: "not-found", path: "/wells/deleted/geometry", scenario: "empty" },
   { name: "home", ...HOME },
+  { name: "home-many-wells", path: "/", scenario: "many-wells" },
+  {
+    name: "home-no-match",
+    path: "/",
+    scenario: "many-wells",
+    prepare: (page) => fillFields(page, { "Search wells": "zz" }),
+  },
+  { name: "home-damaged-data", path: "/", scenario: "damaged-data" },
   { name: "home-empty", path: "/", scenario: "empty" },
   { name: "home-saving-paused", path: "/", scenario: "failing-reads" },
   { name: "home-swiped", ...HOME, prepare: (page) => swipeLeft(page, page.getByRole("button", { name: /^Redbank/ })) },

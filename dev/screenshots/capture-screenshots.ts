@@ -1,12 +1,17 @@
+import { execFileSync } from "node:child_process";
+import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import type { Page } from "playwright-core";
 import { startPreview, type PhoneOptions, type Preview } from "../browser/preview";
 import { auditScreen } from "../browser/screen-audit";
 import { SCREEN_STATES } from "../screen-states";
-import { enterScreenState, PHONE_VARIANTS, type ScreenState } from "../screen-states/screen-state";
+import { printDocument, PRINTED_DOCUMENTS, type PrintedDocument } from "../screen-states/printed-documents";
+import { openScreenState, PHONE_VARIANTS, type ScreenState } from "../screen-states/screen-state";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../output/screenshots");
+
+const PDF_VARIANT_NAME = "pdf";
 
 /** Makes the viewport as tall as the screen's scrolling content, unless a sheet or a dialog covers it. */
 async function revealScrollingContent(page: Page): Promise<void> {
@@ -29,13 +34,19 @@ async function captureState(
   variantName: string,
   variant: PhoneOptions,
 ): Promise<void> {
-  const page = await preview.createPhone(variant);
-  page.on("pageerror", (error) => console.error(`${state.name}: ${error.message}`));
-  await enterScreenState(preview, page, state, variant);
+  const page = await openScreenState(preview.openScreen, state, variant);
   await revealScrollingContent(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${state.name}.png`) });
   for (const fault of await auditScreen(page)) console.warn(`${variantName}/${state.name}: ${fault}`);
   await page.close();
+}
+
+async function captureDocument(preview: Preview, document: PrintedDocument): Promise<void> {
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, PDF_VARIANT_NAME);
+  mkdirSync(outputDirectory, { recursive: true });
+  execFileSync("pdftoppm", ["-png", "-r", "100", "-", path.join(outputDirectory, document.name)], {
+    input: await printDocument(preview.openScreen, document),
+  });
 }
 
 /** `--name` and `--variant` are regular expressions that select what to capture. */
@@ -48,6 +59,11 @@ async function captureScreenshots(): Promise<void> {
   try {
     for (const state of SCREEN_STATES.filter(({ name }) => name.match(values.name))) {
       await Promise.all(variants.map(([variantName, variant]) => captureState(preview, state, variantName, variant)));
+    }
+    if (PDF_VARIANT_NAME.match(values.variant)) {
+      for (const document of PRINTED_DOCUMENTS.filter(({ name }) => name.match(values.name))) {
+        await captureDocument(preview, document);
+      }
     }
   } finally {
     await preview.close();

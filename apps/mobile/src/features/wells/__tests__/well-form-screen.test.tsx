@@ -1,0 +1,164 @@
+import { screen } from "@testing-library/react-native";
+import {
+  addPreparedWell,
+  addSampleKillSheet,
+  fillFields,
+  getField,
+  pressControl,
+  renderApp,
+  selectOption,
+} from "../../../../test";
+
+const VALID_FIELDS = {
+  "Well name": "Test 1",
+  "Bit MD": "10000",
+  "Bit TVD": "9000",
+  "Shoe MD": "6500",
+  "Shoe TVD": "6400",
+  "Mud weight": "10",
+};
+
+async function saveNewWell(fields) {
+  const { store } = await renderApp("/wells/new");
+  await fillFields({ ...VALID_FIELDS, ...fields });
+  await pressControl("Save");
+  return store;
+}
+
+test("opens the overview of a saved well, with Home behind it", async () => {
+  await saveNewWell({});
+  expect(screen.getByRole("heading", { name: "Test 1" })).toBeOnTheScreen();
+
+  await pressControl("Back");
+
+  expect(screen).toHavePathname("/");
+});
+
+test('reads "10,5" as 10.5 ppg', async () => {
+  const store = await saveNewWell({ "Mud weight": "10,5" });
+
+  expect(store.readRecords("wells")).toMatchObject([{ mudWeight: 10.5 }]);
+});
+
+test("accepts a toe-up well", async () => {
+  const store = await saveNewWell({ "Bit MD": "5500", "Bit TVD": "2450", "Shoe MD": "2670", "Shoe TVD": "2500" });
+
+  expect(store.readRecords("wells")).toHaveLength(1);
+});
+
+test.each([
+  [{ "Bit MD": "10,000" }, "Bit MD could mean 10000 or 10"],
+  [{ "Well name": "  " }, "Enter well name"],
+  [{ "Well name": "x".repeat(61) }, "Well name can have at most 60 characters"],
+  [{ "Mud weight": "1200" }, "Mud weight must be from 4 to 30 ppg"],
+  [{ "Mud weight": "12abc" }, "Mud weight is not a number"],
+  [{ "Bit TVD": "10001" }, "TVD cannot be more than MD"],
+  [{ "Shoe MD": "10500" }, "The shoe cannot be below the bit"],
+  [{ "Shoe TVD": "2000" }, "TVD changes by more than MD"],
+])("refuses %j", async (fields, expectedMessage) => {
+  const store = await saveNewWell(fields);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(store.writtenKeys).toEqual([]);
+});
+
+test("moves the riser and the casing top with the water depth", async () => {
+  const { store } = await renderApp("/wells/subsea/edit", [addPreparedWell("subsea")]);
+
+  await fillFields({ "Water depth": "5000" });
+  await pressControl("Save");
+
+  expect(store.readRecords("holesections")).toMatchObject([
+    { kind: "riser", bottomMd: 5080 },
+    { kind: "casing", topMd: 5080 },
+    { kind: "openHole" },
+  ]);
+});
+
+test("removes the riser from a well that becomes a surface well", async () => {
+  const { store } = await renderApp("/wells/subsea/edit", [addPreparedWell("subsea")]);
+
+  await selectOption("BOP type", "Surface");
+  await pressControl("Save");
+
+  expect(store.readRecords("holesections")).toMatchObject([{ kind: "casing", topMd: 0 }, { kind: "openHole" }]);
+});
+
+test("refuses a riser that the string cannot pass", async () => {
+  await renderApp("/wells/subsea/edit", [addPreparedWell("subsea")]);
+
+  await fillFields({ "Riser ID": "8" });
+
+  expect(screen.getByText("Pipe larger than hole")).toBeOnTheScreen();
+});
+
+test("clears the leak-off test when the shoe moves", async () => {
+  const { store } = await renderApp("/wells/vertical/edit", [addPreparedWell("vertical")]);
+
+  await fillFields({ "Shoe MD": "7000", "Shoe TVD": "7000" });
+  await pressControl("Save");
+
+  expect(store.readRecords("wells")[0]).not.toHaveProperty("leakOffTest");
+});
+
+describe("leaving an edited form", () => {
+  async function leaveEditedForm() {
+    await renderApp("/");
+    await pressControl("New well");
+    await fillFields({ "Well name": "Half done" });
+    await pressControl("Back");
+  }
+
+  test("keeps the text on Keep editing", async () => {
+    await leaveEditedForm();
+
+    await pressControl("Keep editing");
+
+    expect(getField("Well name")).toHaveDisplayValue("Half done");
+  });
+
+  test("goes back on Discard", async () => {
+    await leaveEditedForm();
+
+    await pressControl("Discard");
+
+    expect(screen).toHavePathname("/");
+  });
+});
+
+describe("a duplicate", () => {
+  async function duplicateWell() {
+    const { store } = await renderApp("/wells/vertical/edit", [
+      addPreparedWell("vertical"),
+      addSampleKillSheet("vertical"),
+    ]);
+    await pressControl("Duplicate well");
+    await pressControl("Save");
+    return store;
+  }
+
+  test("has its own copy of the geometry", async () => {
+    const store = await duplicateWell();
+
+    expect(screen.getByRole("heading", { name: "Redbank 14 copy" })).toBeOnTheScreen();
+    expect(new Set(store.readRecords("stringcomponents").map(({ id }) => id)).size).toBe(6);
+  });
+
+  test("has no kill sheet, slow rate or leak-off test", async () => {
+    await duplicateWell();
+
+    await pressControl("Kill Sheets", "tab");
+
+    expect(screen.getByText("No kill sheets yet")).toBeOnTheScreen();
+    expect(screen.getByText("A full kill sheet needs a slow rate and the LOT/FIT.")).toBeOnTheScreen();
+  });
+});
+
+test("returns to Home after Delete well", async () => {
+  await renderApp("/wells/vertical/edit", [addPreparedWell("vertical")]);
+
+  await pressControl("Delete well");
+  await pressControl("Delete");
+
+  expect(screen.getByText("No wells yet")).toBeOnTheScreen();
+});

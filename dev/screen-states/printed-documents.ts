@@ -1,0 +1,40 @@
+import { printPdf } from "../browser/page-actions";
+import type { PageOptions, Preview } from "../browser/preview";
+
+/** A PDF that is captured by `npm run screenshots` and checked by the browser tests. */
+export interface PrintedDocument extends PageOptions {
+  readonly name: string;
+  readonly buttonLabel: string;
+  readonly pageCount: number;
+}
+
+const KILL_SHEET = { scenario: "kill-sheets", buttonLabel: "Print", pageCount: 2 } as const;
+const PRE_KICK_SHEET = {
+  path: "/wells/subsea/kill-sheets",
+  buttonLabel: "Print pre-kick sheet",
+  pageCount: 2,
+} as const;
+
+const DOCUMENTS: readonly PrintedDocument[] = [
+  ...["vertical", "tapered", "horizontal", "subsea"].map((name) => ({
+    ...KILL_SHEET,
+    name,
+    path: `/kill-sheets/${name}`,
+  })),
+  { ...KILL_SHEET, name: "long-name", path: "/kill-sheets/subsea", hasLongNames: true },
+  { ...KILL_SHEET, name: "north-sea", path: "/kill-sheets/tapered", units: "northSea", hasLongNames: true },
+  { ...KILL_SHEET, name: "draft", path: "/kill-sheets/vertical", scenario: "drafts" },
+  { ...PRE_KICK_SHEET, name: "pre-kick", scenario: "sample-wells" },
+  { ...PRE_KICK_SHEET, name: "pre-kick-unprepared", scenario: "unprepared-wells" },
+];
+
+export const PRINTED_DOCUMENTS: readonly PrintedDocument[] = DOCUMENTS.flatMap((document) =>
+  (["a4", "letter"] as const).map((paperSize) => ({ ...document, paperSize, name: `${document.name}-${paperSize}` })),
+);
+
+export async function printDocument(openScreen: Preview["openScreen"], document: PrintedDocument): Promise<Buffer> {
+  const page = await openScreen(document);
+  const pdf = await printPdf(page, document.buttonLabel);
+  await page.close();
+  return pdf;
+}
