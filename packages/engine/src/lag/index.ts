@@ -1,1 +1,2 @@
-export {};
+export * from "./calculate-lag";
+export * from "./pump-combination";
