@@ -6,7 +6,12 @@ import { explainFigure } from "../src/presentation/figures/figure-explanation";
 const RELATIVE_TOLERANCE = 1e-4;
 
 function evaluateFormulaText(text) {
-  const expression = text.replaceAll("−", "-").replaceAll("×", "*").replaceAll("÷", "/").replaceAll("²", "**2");
+  const expression = text
+    .replaceAll("−", "-")
+    .replaceAll("×", "*")
+    .replaceAll("÷", "/")
+    .replaceAll("²", "**2")
+    .replaceAll("^", "**");
   return new Function(`return ${expression}`)();
 }
 

@@ -1,10 +1,4 @@
-import {
-  createPathSegment,
-  SYSTEM_CONSTANTS,
-  type StringInterval,
-  type UnitSystem,
-  type WellVolumes,
-} from "@standpipe/engine";
+import { SYSTEM_CONSTANTS, type StringInterval, type UnitSystem, type WellVolumes } from "@standpipe/engine";
 import {
   createFigureFactory,
   createFormula,
@@ -14,10 +8,8 @@ import {
 } from "../../presentation/figures/figure";
 import {
   createAnnularIntervalFigure,
-  createPumpingFigures,
   createStringIntervalFigure,
   createVolumeSumFigure,
-  type PumpingFigures,
 } from "../../presentation/figures/volume-figures";
 import { STRING_COMPONENT_LABELS } from "../../presentation/labels";
 
@@ -26,11 +18,6 @@ export interface WellVolumeFigures {
   readonly annulus: Figure;
   readonly metal: Figure;
   readonly total: Figure;
-}
-
-interface PumpSetting {
-  readonly outputPerStroke: number | undefined;
-  readonly spm: number | undefined;
 }
 
 function createMetalFormula({ component }: StringInterval, unitSystem: UnitSystem): Formula {
@@ -76,34 +63,4 @@ export function createWellVolumeFigures(volumes: WellVolumes, unitSystem: UnitSy
       unitSystem,
     ),
   };
-}
-
-/** Returns surface to bit, bottoms-up and total circulation. */
-export function createCirculationFigures(
-  { stringVolume, annularVolume }: WellVolumes,
-  { string, annulus }: WellVolumeFigures,
-  { outputPerStroke, spm }: PumpSetting,
-): PumpingFigures[] {
-  const { unitSystem } = string;
-  const { createInput } = createFigureFactory(unitSystem);
-  const pump = {
-    output: createInput("Pump output", "pumpOutput", outputPerStroke),
-    rate: createInput("Rate", "pumpRate", spm),
-  };
-  const circulating = createVolumeSumFigure(
-    "String and annulus volume",
-    stringVolume + annularVolume,
-    [string, annulus],
-    unitSystem,
-  );
-  return [
-    createPumpingFigures("Surface to bit", string, createPathSegment(stringVolume, outputPerStroke, spm), pump),
-    createPumpingFigures("Bottoms-up", annulus, createPathSegment(annularVolume, outputPerStroke, spm), pump),
-    createPumpingFigures(
-      "Total circulation",
-      circulating,
-      createPathSegment(stringVolume + annularVolume, outputPerStroke, spm),
-      pump,
-    ),
-  ];
 }

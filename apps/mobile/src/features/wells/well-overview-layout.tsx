@@ -6,10 +6,12 @@ import { ScreenHeader } from "../../components/screen-header";
 import { useRouteWell } from "../../components/well-scope";
 import { formatWellSubtitle } from "../../presentation/well-subtitle";
 import { useDisplaySettings } from "../../state/settings";
+import { PumpRateScope } from "../circulation";
 
 const TABS: readonly TabBarItem[] = [
   { name: "geometry", label: "Geometry", icon: "layers-triple-outline" },
   { name: "volumes", label: "Volumes", icon: "beaker-outline" },
+  { name: "hydraulics", label: "Hydraulics", icon: "waves" },
   { name: "kill-sheets", label: "Kill Sheets", icon: "clipboard-pulse-outline" },
 ];
 
@@ -17,7 +19,7 @@ export function WellOverviewLayout(): ReactElement {
   const well = useRouteWell();
   const display = useDisplaySettings();
   return (
-    <>
+    <PumpRateScope key={well.id} well={well}>
       <ScreenHeader
         title={well.name}
         subtitle={formatWellSubtitle(well, display)}
@@ -42,6 +44,6 @@ export function WellOverviewLayout(): ReactElement {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-    </>
+    </PumpRateScope>
   );
 }

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { circulationShape } from "./circulation";
 import { wellModelSchema } from "./geometry";
 import { preKickShape } from "./pre-kick";
 import { idSchema, isoTimeSchema, nameSchema, positiveSchema } from "./primitives";
@@ -14,6 +15,7 @@ export const wellRecordSchema = wellModelSchema.omit({ holeSections: true, strin
   /** The pump and rate for normal circulation. */
   pumpId: idSchema.optional(),
   spm: positiveSchema.optional(),
+  ...circulationShape,
   ...preKickShape,
 });
 

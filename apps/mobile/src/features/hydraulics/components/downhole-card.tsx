@@ -1,0 +1,76 @@
+import type { LeakOffComparison, UnitSystem } from "@standpipe/engine";
+import { Caption, InlineNotice, ProgressBar } from "@standpipe/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { FigureTile } from "../../../components/figures/figure-tile";
+import { FigureTileRow } from "../../../components/figures/figure-tile-row";
+import type { WellProps } from "../../../components/well-scope";
+import { useQuantityFormatter } from "../../../state/settings";
+import type { HydraulicsFigures } from "../figures/hydraulics-figures";
+
+/** The fraction of the range from mud weight to LOT/FIT above which the bar warns. */
+const WARNING_FRACTION = 0.8;
+
+interface LeakOffMarginProps {
+  readonly leakOff: LeakOffComparison | undefined;
+  readonly unitSystem: UnitSystem;
+}
+
+function LeakOffMargin({ leakOff, unitSystem }: LeakOffMarginProps): ReactElement {
+  const { formatText } = useQuantityFormatter(unitSystem);
+  if (!leakOff) return <Caption>Record the LOT/FIT under Kill Sheets to compare it with ECD.</Caption>;
+
+  const { location, lotEmw, margin, usedFraction } = leakOff;
+  const limitText = `LOT/FIT ${formatText(lotEmw, "density", "down")}`;
+  if (margin <= 0) {
+    return (
+      <>
+        <ProgressBar fraction={1} color="destructive" />
+        <InlineNotice
+          severity="error"
+          title={`ECD at the ${location} is ${formatText(-margin, "density", "up")} above ${limitText}`}
+          detail="The formation may break down at this rate."
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <ProgressBar fraction={usedFraction} color={usedFraction > WARNING_FRACTION ? "warning" : "success"} />
+      <Caption>{`ECD at the ${location} is ${formatText(margin, "density", "down")} below ${limitText}`}</Caption>
+    </>
+  );
+}
+
+interface DownholeCardProps extends WellProps {
+  readonly figures: HydraulicsFigures;
+  readonly leakOff: LeakOffComparison | undefined;
+}
+
+export function DownholeCard({ well, figures: { atShoe, atBit }, leakOff }: DownholeCardProps): ReactElement {
+  return (
+    <View className="rounded-card bg-card">
+      <FigureTileRow>
+        <FigureTile figure={atShoe.ecd} />
+        <FigureTile figure={atBit.ecd} />
+      </FigureTileRow>
+      {atShoe.ecd.value !== undefined && (
+        <View className="-mt-1 gap-2 px-4 pb-3">
+          <LeakOffMargin leakOff={leakOff} unitSystem={well.unitSystem} />
+          {well.rheology?.reading3 === undefined && (
+            <InlineNotice
+              severity="warning"
+              title="ECD is understated"
+              detail="Add the 3 rpm reading to the mud rheology."
+            />
+          )}
+        </View>
+      )}
+      <View className="h-px bg-border" />
+      <FigureTileRow>
+        <FigureTile figure={atShoe.hydrostaticPressure} />
+        <FigureTile figure={atBit.hydrostaticPressure} />
+      </FigureTileRow>
+    </View>
+  );
+}

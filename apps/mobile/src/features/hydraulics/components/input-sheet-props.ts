@@ -1,0 +1,5 @@
+import type { WellProps } from "../../../components/well-scope";
+
+export interface InputSheetProps extends WellProps {
+  readonly onClose: () => void;
+}
