@@ -19,6 +19,16 @@
         display: flex;
       }
     </style>
+    <script>
+      // A browser scrolls even a clipped container to a focused field, such as one in an opening sheet. A phone does not.
+      document.addEventListener(
+        "scroll",
+        ({ target }) => {
+          if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0;
+        },
+        { capture: true },
+      );
+    </script>
   </head>
   <body>
     <div id="root"></div>

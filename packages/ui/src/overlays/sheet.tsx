@@ -35,6 +35,11 @@ interface SheetProps {
   readonly onClose: () => void;
 }
 
+/** The library's own handle is a screen reader stop that does nothing. */
+function SheetHandle(): ReactElement {
+  return <View className="my-2 h-1 w-9 self-center rounded-full bg-border" />;
+}
+
 function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
 }
@@ -60,7 +65,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const requestConfirmation = useConfirmation();
   const backgroundStyle = useResolveClassNames("rounded-t-sheet rounded-b-none bg-card");
-  const handleStyle = useResolveClassNames("w-9 bg-border");
+
   const modalRef = useRef<BottomSheetModal>(null);
 
   async function requestClose(): Promise<void> {
@@ -98,7 +103,7 @@ export function Sheet({
       enableContentPanningGesture={!hasDraggableContent}
       backdropComponent={hasUnsavedChanges ? BlockingBackdrop : ClosingBackdrop}
       backgroundStyle={backgroundStyle}
-      handleIndicatorStyle={handleStyle}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
