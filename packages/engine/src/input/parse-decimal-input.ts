@@ -19,22 +19,25 @@ interface DecimalInputOptions {
 
 const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** One mark before three digits, which is either a decimal mark or a thousands separator. */
-const AMBIGUOUS_NUMBER = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+const AMBIGUOUS_NUMBER = /^[+-]?0*[1-9]\d{0,2}[.,]\d{3}$/;
 /** Captures the integer part, its thousands separator, and the digits after a different mark. */
 const GROUPED_NUMBER = /^([+-]?[1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+/** "12.250," is as likely 12.25 with a stray mark as 12250. */
+const TRAILING_SECOND_MARK = /[.,]\d+[.,]$/;
 /** Captures the whole part, the numerator and the denominator. */
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 
-function normalizeCharacters(text: string): string {
+export function normalizeCharacters(text: string): string {
   return (
     text
       // Arabic-Indic, Persian and full-width digits: each block starts at a multiple of 16.
       .replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize("NFKD")}`)
+      .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize("NFKD")} `)
       .replace(/\u2044/g, "/") // Fraction slash.
       .replace(/[\u066B\uFF0E]/g, ".") // Arabic and full-width decimal marks.
+      .replace(/[\u060C\uFF0C]/g, ",") // Arabic and full-width commas.
       .replace(/[\u2010-\u2013\u2212]/g, "-")
-      .replace(/[\u200B\u200E\u200F\u061C]/g, "") // Invisible marks in pasted text.
+      .replace(/[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, "") // Invisible marks in pasted text.
       .replace(/[\s\u066C]+/g, " ") // Spaces and the Arabic thousands separator.
       .trim()
   );
@@ -42,6 +45,7 @@ function normalizeCharacters(text: string): string {
 
 function parseNumber(text: string): Result<number, DecimalInputError> {
   if (PLAIN_NUMBER.test(text)) return createSuccess(Number(text.replace(",", ".")));
+  if (TRAILING_SECOND_MARK.test(text)) return createFailure({ code: "notANumber" });
 
   const [, integerPart, separator, decimalDigits = ""] = GROUPED_NUMBER.exec(text) ?? [];
   if (integerPart && separator)
