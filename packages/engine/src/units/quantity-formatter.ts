@@ -1,5 +1,5 @@
 import { SYSTEM_UNITS, type Quantity, type QuantityUnits } from "./quantities";
-import { roundToStep, type RoundingDirection } from "./rounding";
+import { RELATIVE_FLOATING_POINT_ERROR, roundToStep, type RoundingDirection } from "./rounding";
 import type { UnitSystem } from "./unit-systems";
 import { convertUnit, UNITS, type Unit } from "./units";
 
@@ -35,16 +35,16 @@ export interface QuantityFormatter {
 
 /** A value counts as typed in the display unit if it terminates within this many places after the unit's own. */
 const EXTRA_ENTERED_DECIMALS = { sameUnit: 4, converted: 2 } as const;
-const FLOATING_POINT_TOLERANCE = 1e-10;
+/** The error that a small difference of large depths can have. */
+const ABSOLUTE_FLOATING_POINT_ERROR = 1e-10;
 /** 0.1 ppg is too coarse for a converted density: 1260 kg/m³ is 10.52 ppg. */
 const CONVERTED_PPG_DECIMALS = 2;
 
 /** Returns the least number of decimal places that represents `value`, or undefined if it exceeds `maximum`. */
 function findExactDecimals(value: number, maximum: number): number | undefined {
+  const tolerance = Math.max(ABSOLUTE_FLOATING_POINT_ERROR, Math.abs(value) * RELATIVE_FLOATING_POINT_ERROR);
   for (let decimals = 0; decimals <= maximum; decimals += 1) {
-    if (Math.abs(Number(value.toFixed(decimals)) - value) <= FLOATING_POINT_TOLERANCE) {
-      return decimals;
-    }
+    if (Math.abs(Number(value.toFixed(decimals)) - value) <= tolerance) return decimals;
   }
   return undefined;
 }

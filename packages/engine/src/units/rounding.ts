@@ -6,14 +6,18 @@ const STEP_TOLERANCE = 1e-9;
 /** The number of significant decimal digits that a double always represents exactly. */
 const DOUBLE_PRECISION_DIGITS = 15;
 
+/** The relative error of a value that was converted and stored with `DOUBLE_PRECISION_DIGITS` digits. */
+export const RELATIVE_FLOATING_POINT_ERROR = 1e-14;
+
 function roundStepCount(stepCount: number, direction: RoundingDirection): number {
+  const tolerance = Math.max(STEP_TOLERANCE, Math.abs(stepCount) * RELATIVE_FLOATING_POINT_ERROR);
   switch (direction) {
     case "up":
-      return Math.ceil(stepCount - STEP_TOLERANCE);
+      return Math.ceil(stepCount - tolerance);
     case "down":
-      return Math.floor(stepCount + STEP_TOLERANCE);
+      return Math.floor(stepCount + tolerance);
     case "nearest":
-      return Math.round(stepCount + STEP_TOLERANCE);
+      return Math.round(stepCount + tolerance);
   }
 }
 
