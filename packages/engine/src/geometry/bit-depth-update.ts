@@ -1,13 +1,9 @@
 import { createFailure, createSuccess, type Result } from "../result";
 import type { WellModel } from "../well-model";
+import { findIntroducedClearanceError, type ClearanceError } from "./clearance";
 import { findDeepestSection, isDeeper, isSameDepth } from "./depths";
-import {
-  findIntroducedClearanceError,
-  validateWellDepths,
-  type ClearanceError,
-  type DepthError,
-} from "./geometry-validation";
-import { resizeHoleSection } from "./hole-edits";
+import { validateWellDepths, type DepthError } from "./geometry-validation";
+import { isCasedOff, resizeHoleSection } from "./hole-edits";
 import { fitTopPipe } from "./string-edits";
 
 export type BitDepth = Pick<WellModel, "mdBit" | "tvdBit">;
@@ -17,7 +13,7 @@ export type BitDepthError = DepthError | ClearanceError;
 /** The open hole's bottom follows a bit that was on bottom, and a bit that passes it. */
 function moveOpenHoleBottom<Well extends WellModel>(well: Well, mdBit: number): Well {
   const openHole = findDeepestSection(well.holeSections.filter(({ kind }) => kind === "openHole"));
-  if (!openHole || !isDeeper(mdBit, openHole.topMd)) return well;
+  if (!openHole || isCasedOff(well, openHole) || !isDeeper(mdBit, openHole.topMd)) return well;
   const followsBit = isSameDepth(openHole.bottomMd, well.mdBit) || isDeeper(mdBit, openHole.bottomMd);
   return followsBit ? resizeHoleSection(well, openHole, { bottomMd: mdBit }) : well;
 }

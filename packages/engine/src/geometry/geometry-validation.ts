@@ -1,5 +1,6 @@
 import { validateNonNegative, validatePositive, type InvalidValueError } from "../value-validation";
 import type { HoleSection, StringComponent, WellModel } from "../well-model";
+import { isLargerDiameter, validateClearance, type ClearanceError } from "./clearance";
 import {
   findShoeSection,
   getBopDepth,
@@ -9,14 +10,8 @@ import {
   isSameDepth,
   type DepthRange,
 } from "./depths";
-import { createHoleProfile, createStringProfile, type HoleSpan } from "./profiles";
+import { createHoleProfile, type HoleSpan } from "./profiles";
 import { validateTrajectory, type TrajectoryError } from "./trajectory";
-
-export interface ClearanceError extends DepthRange {
-  readonly code: "pipeLargerThanHole";
-  readonly component: StringComponent;
-  readonly section: HoleSection;
-}
 
 export interface IncompleteGeometryError extends DepthRange {
   readonly code: "geometryIncomplete";
@@ -43,8 +38,9 @@ export function validatePipeDiameters({
   outerDiameter,
   innerDiameter,
 }: Pick<StringComponent, "outerDiameter" | "innerDiameter">): DimensionError[] {
-  if (innerDiameter >= outerDiameter) return [{ code: "innerDiameterTooLarge", outerDiameter }];
-  return validatePositive({ outerDiameter, innerDiameter });
+  const valueErrors = validatePositive({ outerDiameter, innerDiameter });
+  if (valueErrors.length > 0) return valueErrors;
+  return isLargerDiameter(outerDiameter, innerDiameter) ? [] : [{ code: "innerDiameterTooLarge", outerDiameter }];
 }
 
 export function validateSectionDepths({ topMd, bottomMd }: DepthRange): DimensionError[] {
@@ -60,19 +56,6 @@ function validateDimensions({ holeSections, stringComponents }: WellModel): Dime
   for (const component of stringComponents) {
     errors.push(...validatePipeDiameters(component), ...validatePositive({ length: component.length }));
   }
-  return errors;
-}
-
-/** Checks each component against every section that it passes. The lowest one must also reach bit depth. */
-function validateClearance(well: WellModel, holeProfile: readonly HoleSpan[]): ClearanceError[] {
-  const errors: ClearanceError[] = [];
-  createStringProfile(well).forEach(({ component, bottomMd }, index) => {
-    const reachedMd = index === well.stringComponents.length - 1 ? Math.max(bottomMd, well.mdBit) : bottomMd;
-    const restriction = holeProfile.find(({ section }) => section && section.innerDiameter <= component.outerDiameter);
-    if (restriction?.section && isDeeper(reachedMd, restriction.topMd)) {
-      errors.push({ code: "pipeLargerThanHole", ...restriction, section: restriction.section, component });
-    }
-  });
   return errors;
 }
 
@@ -101,20 +84,6 @@ export function validateGeometry(
   const dimensionErrors = validateDimensions(well);
   if (dimensionErrors.length > 0) return dimensionErrors;
   return [...validateClearance(well, holeProfile), ...validateCoverage(well, holeProfile)];
-}
-
-/**
- * Returns a clearance error that the edit introduces, which blocks its save. Errors that `well` already has are
- * ignored, so that they can be corrected one at a time.
- */
-export function findIntroducedClearanceError(well: WellModel, editedWell: WellModel): ClearanceError | undefined {
-  const existingErrors = validateClearance(well, createHoleProfile(well));
-  return validateClearance(editedWell, createHoleProfile(editedWell)).find(
-    ({ component, section }) =>
-      !existingErrors.some(
-        (error) => error.component === component && error.section.innerDiameter === section.innerDiameter,
-      ),
-  );
 }
 
 /** Checks the bit, shoe, seabed and survey depths against each other. */

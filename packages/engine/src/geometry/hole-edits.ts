@@ -1,6 +1,16 @@
 import { interpolateCurve } from "../curve";
 import type { HoleSection, WellModel } from "../well-model";
-import { findShoeSection, getHoleDepth, getSeabedDepth, isDeeper, isSameDepth, type DepthRange } from "./depths";
+import { isLargerDiameter } from "./clearance";
+import {
+  findShoeSection,
+  getBopDepth,
+  getHoleDepth,
+  getSeabedDepth,
+  isCasedSection,
+  isDeeper,
+  isSameDepth,
+  type DepthRange,
+} from "./depths";
 import { createTvdCurve } from "./trajectory";
 
 /** Moves the top of `section` to `newMd` if it is at `oldMd` and the section keeps a length. */
@@ -10,22 +20,30 @@ function moveSectionTop(section: HoleSection, oldMd: number, newMd: number): Hol
     : section;
 }
 
-/** Sets the sections in order of depth. If the deepest casing shoe moves, the open hole's top follows it. */
-function setHoleSections<Well extends WellModel>(well: Well, sections: readonly HoleSection[]): Well {
+function moveOpenHoleTop(sections: readonly HoleSection[], oldShoeMd: number, newShoeMd: number): HoleSection[] {
+  return sections.map((section) =>
+    section.kind === "openHole" ? moveSectionTop(section, oldShoeMd, newShoeMd) : section,
+  );
+}
+
+/** Sets `sections` in order of depth. If `editedSection` is cased and moves the shoe, the open hole's top follows. */
+function setHoleSections<Well extends WellModel>(
+  well: Well,
+  sections: readonly HoleSection[],
+  editedSection: HoleSection,
+): Well {
   const oldShoe = findShoeSection(well);
   const newShoe = findShoeSection({ ...well, holeSections: sections });
-  const holeSections = sections
-    .map((section) =>
-      section.kind === "openHole" && oldShoe && newShoe
-        ? moveSectionTop(section, oldShoe.bottomMd, newShoe.bottomMd)
-        : section,
-    )
-    .sort((first, second) => first.topMd - second.topMd || first.bottomMd - second.bottomMd);
+  const holeSections =
+    oldShoe && newShoe && isCasedSection(editedSection)
+      ? moveOpenHoleTop(sections, oldShoe.bottomMd, newShoe.bottomMd)
+      : [...sections];
+  holeSections.sort((first, second) => first.topMd - second.topMd || first.bottomMd - second.bottomMd);
   return { ...well, holeSections };
 }
 
 export function addHoleSection<Well extends WellModel>(well: Well, section: HoleSection): Well {
-  return setHoleSections(well, [...well.holeSections, section]);
+  return setHoleSections(well, [...well.holeSections, section], section);
 }
 
 export function replaceHoleSection<Well extends WellModel>(
@@ -36,6 +54,7 @@ export function replaceHoleSection<Well extends WellModel>(
   return setHoleSections(
     well,
     well.holeSections.map((existing, index) => (index === sectionIndex ? section : existing)),
+    section,
   );
 }
 
@@ -59,23 +78,42 @@ export function fitCasingToShoe<Well extends WellModel>(well: Well): Well | unde
   return resizeHoleSection(well, section, { bottomMd: well.shoeMd });
 }
 
-/** Moves the well's shoe to the deepest casing or liner's bottom. Returns undefined if that is below the bit. */
+/**
+ * Moves the well's shoe, and the open hole's top with it, to the deepest casing or liner's bottom. Returns undefined
+ * if that is below the bit.
+ */
 export function fitShoeToCasing<Well extends WellModel>(well: Well): Well | undefined {
   const section = findShoeSection(well);
   if (!section || isDeeper(section.bottomMd, well.mdBit)) return undefined;
-  return { ...well, shoeMd: section.bottomMd, shoeTvd: interpolateCurve(createTvdCurve(well), section.bottomMd) };
+  return {
+    ...well,
+    shoeMd: section.bottomMd,
+    shoeTvd: interpolateCurve(createTvdCurve(well), section.bottomMd),
+    holeSections: moveOpenHoleTop(well.holeSections, well.shoeMd, section.bottomMd),
+  };
+}
+
+/** Returns whether a narrower casing or liner reaches the bottom of `openHole`, whose size then ends there. */
+export function isCasedOff(well: WellModel, openHole: HoleSection): boolean {
+  const shoeSection = findShoeSection(well);
+  if (!shoeSection || isDeeper(openHole.bottomMd, shoeSection.bottomMd)) return false;
+  return isLargerDiameter(openHole.innerDiameter, shoeSection.innerDiameter);
 }
 
 /**
  * Returns the section to extend over `range`, which no section covers: the one below it, or else open hole above
- * it. Casing is never extended downward, because that would move its shoe.
+ * it. Only casing is extended up to the BOP. Casing is never extended downward, because that would move its shoe.
  */
-export function findExtensibleSection({ holeSections }: WellModel, range: DepthRange): HoleSection | undefined {
-  return (
-    holeSections.find(
-      ({ kind, topMd }) => isSameDepth(topMd, range.bottomMd) && (kind === "casing" || range.topMd > 0),
-    ) ?? holeSections.find(({ kind, bottomMd }) => kind === "openHole" && isSameDepth(bottomMd, range.topMd))
+export function findExtensibleSection(well: WellModel, range: DepthRange): HoleSection | undefined {
+  const startsBelowBop = isDeeper(range.topMd, getBopDepth(well));
+  const lowerSection = well.holeSections.find(
+    ({ kind, topMd }) => isSameDepth(topMd, range.bottomMd) && (kind === "casing" || startsBelowBop),
   );
+  const upperOpenHole = well.holeSections.find(
+    (section) =>
+      section.kind === "openHole" && isSameDepth(section.bottomMd, range.topMd) && !isCasedOff(well, section),
+  );
+  return lowerSection ?? upperOpenHole;
 }
 
 /** Derives the riser section from the BOP type, air gap, water depth and riser ID. Casing hung at the BOP follows. */

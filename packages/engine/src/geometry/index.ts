@@ -1,4 +1,5 @@
 export * from "./bit-depth-update";
+export * from "./clearance";
 export * from "./depths";
 export * from "./geometry-validation";
 export * from "./hole-edits";
