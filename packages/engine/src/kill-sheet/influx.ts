@@ -26,6 +26,9 @@ export interface Influx {
 const MAXIMUM_GAS_GRADIENT_PSI_PER_FT = 0.16;
 const MINIMUM_WATER_GRADIENT_PSI_PER_FT = 0.36;
 
+const HORIZONTAL_INCLINATION_RADIANS = (85 * Math.PI) / 180;
+const MAXIMUM_HORIZONTAL_RISE_FT = 50;
+
 /**
  * Fills `intervals` (ordered downward) from the bottom with `volume`, and returns the MD of its top.
  * Returns undefined if `volume` exceeds the intervals' own.
@@ -37,6 +40,18 @@ export function findFillTopMd(intervals: readonly VolumeInterval[], volume: numb
     remainingVolume -= interval.volume;
   }
   return undefined;
+}
+
+/**
+ * No lateral is exactly level. Over its few feet of rise, gas separates SICP from SIDPP by less than the gauges
+ * resolve, and would be classified as water.
+ */
+function hasVerticalHeight(verticalRise: number, influxLength: number, unitSystem: UnitSystem): boolean {
+  const horizontalRise = Math.min(
+    influxLength * Math.cos(HORIZONTAL_INCLINATION_RADIANS),
+    convertQuantity(MAXIMUM_HORIZONTAL_RISE_FT, "length", "field", unitSystem),
+  );
+  return isDeeper(verticalRise, horizontalRise);
 }
 
 function classifyInflux(gradient: number, unitSystem: UnitSystem): InfluxType {
@@ -60,7 +75,9 @@ export function calculateInflux(
   // Negative in a toe-up section, where the influx's far end is deeper than the bit.
   const verticalRise = well.tvdBit - influxTopTvd;
   const extent = { influxLength: well.mdBit - topMd, influxHeight: Math.abs(verticalRise), influxTopTvd };
-  if (!isDeeper(verticalRise, 0)) return { ...extent, undeterminedInfluxCause: "noVerticalHeight" };
+  if (!hasVerticalHeight(verticalRise, extent.influxLength, well.unitSystem)) {
+    return { ...extent, undeterminedInfluxCause: "noVerticalHeight" };
+  }
   if (sicp === undefined) return extent;
 
   const { mudWeight, unitSystem } = well;
