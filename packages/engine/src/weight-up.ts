@@ -44,3 +44,18 @@ export function calculateWeightUp(input: WeightUpInput): WeightUp {
 export function calculateSackCount(bariteMass: number, unitSystem: UnitSystem): number {
   return bariteMass / BARITE_CONSTANTS[unitSystem].sackMass;
 }
+
+export interface FixedVolumeWeightUp extends WeightUp {
+  /** The mud to keep. The rest, which equals `volumeGain`, is removed first. */
+  readonly startingVolume: number;
+}
+
+/**
+ * Returns the weight-up that ends with `mudVolume`, for full pits. It starts from
+ * mudVolume * (bariteDensity - targetMudWeight) / (bariteDensity - mudWeight).
+ */
+export function calculateFixedVolumeWeightUp(input: Required<WeightUpInput>): FixedVolumeWeightUp {
+  const { mudVolume, mudWeight, targetMudWeight, bariteDensity } = input;
+  const startingVolume = (mudVolume * (bariteDensity - targetMudWeight)) / (bariteDensity - mudWeight);
+  return { ...calculateWeightUp({ ...input, mudVolume: startingVolume }), startingVolume };
+}

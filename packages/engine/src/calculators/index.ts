@@ -1,1 +1,10 @@
-export {};
+export * from "./accumulator";
+export * from "./bullheading";
+export * from "./calculator-inputs";
+export * from "./calculator-validation";
+export * from "./gas-migration";
+export * from "./kick-tolerance";
+export * from "./open-hole";
+export * from "./pressure-conversions";
+export * from "./pressure-steps";
+export * from "./tripping";
