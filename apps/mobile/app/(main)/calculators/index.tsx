@@ -1,0 +1,1 @@
+export { CalculatorListScreen as default } from "../../../src/features/calculators/calculator-list-screen";

@@ -1,0 +1,41 @@
+import { Caption, Screen, Section } from "@standpipe/ui";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { CrossCheckNotice } from "../../components/cross-check-notice";
+import { NotFoundScreen } from "../../components/not-found-screen";
+import type { Calculator } from "./calculator";
+import { findCalculator } from "./calculator-groups";
+import { CalculatorHeader } from "./components/calculator-header";
+import { FieldGroups } from "./components/field-groups";
+import { LeadResult } from "./components/lead-result";
+import { ResultSections } from "./components/result-sections";
+import { WellNotices } from "./components/well-notices";
+import { WellPicker } from "./components/well-picker";
+import { useCalculatorController } from "./use-calculator-controller";
+
+interface CalculatorFormProps {
+  readonly calculator: Calculator;
+}
+
+function CalculatorForm({ calculator }: CalculatorFormProps): ReactElement {
+  const controller = useCalculatorController(calculator);
+  return (
+    <Screen header={<CalculatorHeader controller={controller} />} footer={<LeadResult controller={controller} />}>
+      <WellPicker controller={controller} />
+      <FieldGroups controller={controller} />
+      <WellNotices controller={controller} />
+      <ResultSections controller={controller} />
+      <Section title="Assumptions">
+        <Caption className="px-1 pb-2">{calculator.assumptions}</Caption>
+      </Section>
+      <CrossCheckNotice />
+    </Screen>
+  );
+}
+
+/** Shows the calculator that the route's `calculatorId` names, or the not-found screen. */
+export function CalculatorScreen(): ReactElement {
+  const { calculatorId } = useLocalSearchParams<{ calculatorId: string }>();
+  const calculator = findCalculator(calculatorId);
+  return calculator ? <CalculatorForm key={calculator.id} calculator={calculator} /> : <NotFoundScreen />;
+}
