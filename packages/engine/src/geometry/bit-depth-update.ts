@@ -11,7 +11,7 @@ export type BitDepth = Pick<WellModel, "mdBit" | "tvdBit">;
 export type BitDepthError = DepthError | ClearanceError;
 
 /** The open hole's bottom follows a bit that was on bottom, and a bit that passes it. */
-function moveOpenHoleBottom<Well extends WellModel>(well: Well, mdBit: number): Well {
+export function moveOpenHoleBottom<Well extends WellModel>(well: Well, mdBit: number): Well {
   const openHole = findDeepestSection(well.holeSections.filter(({ kind }) => kind === "openHole"));
   if (!openHole || isCasedOff(well, openHole) || !isDeeper(mdBit, openHole.topMd)) return well;
   const followsBit = isSameDepth(openHole.bottomMd, well.mdBit) || isDeeper(mdBit, openHole.bottomMd);

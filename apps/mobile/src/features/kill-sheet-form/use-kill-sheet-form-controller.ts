@@ -5,15 +5,12 @@ import { useCollection } from "../../state/app-store-context";
 import type { KillSheetContent } from "../../state/kill-sheets";
 import { findPump, getPumpOutput } from "../../state/pumps";
 import type { RecordUpdate } from "../../state/record-update";
+import { useQuantityFormatter } from "../../state/settings";
 import { useKillSheetActions } from "../../state/use-kill-sheet-actions";
 import type { Well } from "../../state/well-assembly";
-import {
-  KILL_SHEET_FIELDS,
-  rememberSheetInputs,
-  updateWellIfUnchanged,
-  type InitialSheet,
-  type KillSheetForm,
-} from "./kill-sheet-form";
+import { KILL_SHEET_FIELDS, type InitialSheet, type KillSheetForm } from "./kill-sheet-form";
+import { findSlowRateIssue } from "./recorded-slow-rates";
+import { rememberSheetInputs, updateWellIfUnchanged } from "./well-updates";
 
 export interface KillSheetFormOptions {
   readonly well: Well;
@@ -48,10 +45,12 @@ export function useKillSheetFormController({
   const { commitSheet } = useKillSheetActions();
   const [selections, setSelections] = useState<SheetSelections>();
   const { unitSystem, mudWeight: initialMudWeight } = initialSheet.snapshot;
+  const formatter = useQuantityFormatter(unitSystem);
   const form = useAppForm({
     fields: KILL_SHEET_FIELDS,
     unitSystem,
     initialValues: { ...initialSheet, mudWeight: initialMudWeight },
+    findIssue: (values) => findSlowRateIssue(well, { ...initialSheet, ...selections, ...values }, formatter),
   });
   const disableDiscardGuard = useDiscardGuard(useIsFormEdited(form) || selections !== undefined);
 

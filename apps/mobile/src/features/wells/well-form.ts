@@ -1,6 +1,7 @@
 import {
   findIntroducedClearanceError,
   INPUT_RANGES,
+  moveOpenHoleBottom,
   synchronizeRiser,
   validateWellDepths,
   type DepthError,
@@ -46,15 +47,17 @@ export const WELL_FIELDS = {
 
 export type WellFormValues = FormValues<typeof WELL_FIELDS>;
 
-/** The part of a well that the form does not edit. */
-export type WellBase = Omit<NewWell, keyof WellFormValues>;
+/** The part of a well that the form does not edit, and its earlier bit depth, if any. */
+type WellBase = Omit<NewWell, keyof WellFormValues> & Partial<Pick<NewWell, "mdBit">>;
 
 export function createEmptyWellBase(identity: Pick<WellBase, "id" | "unitSystem">): WellBase {
   return { ...identity, holeSections: [], stringComponents: [], surveyStations: [], slowRates: [] };
 }
 
 export function applyWellForm<Base extends WellBase>(base: Base, values: WellFormValues): Base & WellFormValues {
-  return synchronizeRiser({ ...base, ...values });
+  const well = synchronizeRiser({ ...base, ...values });
+  // A deeper bit has drilled more hole. A shallower one can be off bottom.
+  return base.mdBit !== undefined && well.mdBit > base.mdBit ? moveOpenHoleBottom(well, well.mdBit) : well;
 }
 
 function selectDepthErrorField(error: DepthError): FieldName<typeof WELL_FIELDS> {

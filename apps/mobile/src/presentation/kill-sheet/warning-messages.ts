@@ -52,7 +52,7 @@ export function describeKillSheetWarning(warning: KillSheetWarning, { formatText
       return {
         title: "Geometry incomplete",
         detail:
-          "Pressures are valid. Strokes, the influx and the schedule’s correction need the hole sections and the string.",
+          "Kill mud weight, ICP, FCP and MAASP do not need it. For strokes, the influx and the schedule’s correction, fix what the Geometry tab shows.",
       };
     case "topPipeFitted":
       return {

@@ -131,6 +131,17 @@ test("fills the pressure of another recorded rate", async () => {
   expect(getField("Slow rate pressure")).toHaveDisplayValue("900");
 });
 
+test("refuses a recorded pressure at another SPM", async () => {
+  const { store } = await renderApp(KICK_URL, [addPreparedWell("vertical")]);
+  await pressControl(/^Slow rate/);
+
+  await fillFields({ SIDPP: "520", "Slow rate": "40" });
+  await pressControl("Calculate");
+
+  expect(screen.getByText("This pressure was taken at 30 SPM")).toBeOnTheScreen();
+  expect(store.writtenKeys).toEqual([]);
+});
+
 test("clears the slow rate when a pump without one is picked", async () => {
   await renderApp(KICK_URL, [addPreparedWell("vertical"), addPreparedWell("subsea")]);
   await pressControl(/^Slow rate/);

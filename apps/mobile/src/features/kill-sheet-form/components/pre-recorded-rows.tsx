@@ -76,7 +76,7 @@ export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRow
         {snapshot.bopType === "subsea" && (
           <ReviewRow
             title="Choke line"
-            description="Returns go up it"
+            description="For the strokes to surface"
             isInitiallyOpen={incompleteGroups.includes("chokeLine")}
             value={<ChokeLineValue input={sheet} unitSystem={unitSystem} />}
           >

@@ -9,7 +9,7 @@ import { findExpiryCause, listSlowRates } from "../../../state/pre-kick-data";
 import { useQuantityFormatter } from "../../../state/settings";
 import type { SlowRate } from "../../../storage/schemas/pre-kick";
 import { PumpPicker } from "../../pumps";
-import { findRecordedSlowRate } from "../kill-sheet-form";
+import { findRecordedSlowRate } from "../recorded-slow-rates";
 import type { ControllerProps } from "../use-kill-sheet-form-controller";
 import { ReviewRow } from "./review-row";
 
@@ -31,7 +31,7 @@ export function SlowRateRow({ controller, isInitiallyOpen, currentTimestamp }: S
   const isSubsea = snapshot.bopType === "subsea";
   const slowRates = listSlowRates(well, pumps);
   const pumpRates = slowRates.filter((rate) => rate.pumpId === pumpId);
-  const recordedRate = findRecordedSlowRate(well, { pumpId, scrPressure, scrSpm, chokeLineFriction });
+  const recordedRate = findRecordedSlowRate(well, { pumpId, scrPressure, scrSpm });
   const expiryCause =
     recordedRate && findExpiryCause(recordedRate, { ...snapshot, mudWeight }, pumps, currentTimestamp);
 

@@ -92,6 +92,15 @@ test("refuses a riser that the string cannot pass", async () => {
   expect(screen.getByText("Pipe larger than hole")).toBeOnTheScreen();
 });
 
+test("deepens the open hole with the bit", async () => {
+  const { store } = await renderApp("/wells/vertical/edit", [addPreparedWell("vertical")]);
+
+  await fillFields({ "Bit MD": "10500" });
+  await pressControl("Save");
+
+  expect(store.readRecords("holesections").at(-1).bottomMd).toBe(10500);
+});
+
 test("clears the leak-off test when the shoe moves", async () => {
   const { store } = await renderApp("/wells/vertical/edit", [addPreparedWell("vertical")]);
 
