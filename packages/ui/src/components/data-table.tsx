@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { ListCard } from "./card";
-import { Caption, MAXIMUM_FONT_SCALE, Text } from "./text";
+import { MAXIMUM_FONT_SCALE, Text } from "./text";
 
 export interface TableColumn {
   readonly title: string;
@@ -15,6 +15,8 @@ export interface TableRow {
   readonly cells: readonly string[];
   /** Shown under the first cell. */
   readonly description?: string;
+  /** Emphasises the description, for a row that passes a limit. */
+  readonly hasWarning?: boolean;
   readonly onPress?: () => void;
 }
 
@@ -37,7 +39,7 @@ function describeRow(columns: readonly TableColumn[], { cells, description }: Ta
 export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }: DataTableProps): ReactElement {
   const firstColumnClass = hasWideFirstColumn ? "flex-[1.5]" : "flex-1";
 
-  function renderCells({ cells, description }: TableRow): ReactElement[] {
+  function renderCells({ cells, description, hasWarning }: TableRow): ReactElement[] {
     return columns.map(({ title, emphasis }, index) => (
       <View key={title} className={index === 0 ? firstColumnClass : "flex-1 items-end"}>
         <Text
@@ -48,7 +50,13 @@ export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }:
           {cells[index]}
         </Text>
         {index === 0 && description !== undefined && (
-          <Caption maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}>{description}</Caption>
+          <Text
+            variant={hasWarning ? "captionStrong" : "caption"}
+            color={hasWarning ? "destructive" : "muted-foreground"}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+          >
+            {description}
+          </Text>
         )}
       </View>
     ));

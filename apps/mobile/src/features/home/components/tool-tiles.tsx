@@ -9,7 +9,14 @@ interface Tool {
   readonly href: Href;
 }
 
-const TOOLS: readonly Tool[] = [{ label: "Pumps", icon: "pump", href: "/pumps" }];
+const TOOLS: readonly Tool[] = [
+  { label: "Quick Volume", icon: "beaker-outline", href: "/quick-volume" },
+  { label: "Capacities", icon: "pipe", href: "/capacities" },
+  { label: "Unit Converter", icon: "swap-horizontal", href: "/converter" },
+  { label: "Calculators", icon: "calculator-variant-outline", href: "/calculators" },
+  { label: "Pumps", icon: "pump", href: "/pumps" },
+  { label: "Settings", icon: "cog-outline", href: "/settings" },
+];
 
 export function ToolTiles(): ReactElement {
   return (
