@@ -5,13 +5,17 @@ export function Card({ className = "", ...props }: ViewProps): ReactElement {
   return <View className={`gap-3 rounded-card bg-card p-3 ${className}`} {...props} />;
 }
 
+export function Divider(): ReactElement {
+  return <View className="h-px bg-border" />;
+}
+
 /** A card whose children are full-width rows, with a divider between each two. */
 export function ListCard({ children }: PropsWithChildren): ReactElement {
   return (
     <View className="overflow-hidden rounded-card bg-card">
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <View className="h-px bg-border" />}
+          {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}

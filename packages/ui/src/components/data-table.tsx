@@ -29,10 +29,63 @@ interface DataTableProps {
 }
 
 const ROW_CLASSES = "flex-row items-center gap-1 px-4 py-1.5";
+const NUMERIC_COLUMN_CLASSES = "flex-1 text-right";
 
 function describeRow(columns: readonly TableColumn[], { cells, description }: TableRow): string {
   const cellTexts = columns.map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "));
   return [cellTexts[0], description, ...cellTexts.slice(1)].filter(Boolean).join(", ");
+}
+
+interface BodyCellProps extends Pick<TableColumn, "emphasis"> {
+  readonly text: string | undefined;
+  readonly className?: string;
+}
+
+type FirstCellProps = BodyCellProps & Pick<TableRow, "description" | "hasWarning">;
+
+// The cells take only primitives, so that an unchanged one is not rendered again.
+
+function HeaderCell({ title, unit, emphasis, className }: TableColumn & { readonly className: string }): ReactElement {
+  return (
+    <Text
+      variant="badge"
+      color={emphasis === "leading" ? "primary" : "muted-foreground"}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+      className={className}
+    >
+      {unit ? `${title}\n${unit}` : title}
+    </Text>
+  );
+}
+
+function BodyCell({ text, emphasis, className }: BodyCellProps): ReactElement {
+  return (
+    <Text
+      variant={emphasis === "leading" || emphasis === "strong" ? "tableStrong" : "table"}
+      color={emphasis === "muted" ? "muted-foreground" : "foreground"}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+      className={className}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function FirstCell({ text, description, hasWarning, className }: FirstCellProps): ReactElement {
+  return (
+    <View className={className}>
+      <BodyCell text={text} emphasis="strong" />
+      {description !== undefined && (
+        <Text
+          variant={hasWarning ? "captionStrong" : "caption"}
+          color={hasWarning ? "destructive" : "muted-foreground"}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+        >
+          {description}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 /** The first column is left-aligned, and the others are right-aligned. Screen readers read a row as one item. */
@@ -40,41 +93,32 @@ export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }:
   const firstColumnClass = hasWideFirstColumn ? "flex-[1.5]" : "flex-1";
 
   function renderCells({ cells, description, hasWarning }: TableRow): ReactElement[] {
-    return columns.map(({ title, emphasis }, index) => (
-      <View key={title} className={index === 0 ? firstColumnClass : "flex-1 items-end"}>
-        <Text
-          variant={index === 0 || emphasis === "leading" || emphasis === "strong" ? "tableStrong" : "table"}
-          color={emphasis === "muted" ? "muted-foreground" : "foreground"}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
-        >
-          {cells[index]}
-        </Text>
-        {index === 0 && description !== undefined && (
-          <Text
-            variant={hasWarning ? "captionStrong" : "caption"}
-            color={hasWarning ? "destructive" : "muted-foreground"}
-            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
-          >
-            {description}
-          </Text>
-        )}
-      </View>
-    ));
+    return columns.map(({ title, emphasis }, index) =>
+      index === 0 ? (
+        <FirstCell
+          key={title}
+          text={cells[0]}
+          description={description}
+          hasWarning={hasWarning}
+          className={firstColumnClass}
+        />
+      ) : (
+        <BodyCell key={title} text={cells[index]} emphasis={emphasis} className={NUMERIC_COLUMN_CLASSES} />
+      ),
+    );
   }
 
   return (
     <ListCard>
       <View aria-hidden className={`${ROW_CLASSES} min-h-12`}>
         {columns.map(({ title, unit, emphasis }, index) => (
-          <Text
+          <HeaderCell
             key={title}
-            variant="badge"
-            color={emphasis === "leading" ? "primary" : "muted-foreground"}
-            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
-            className={index === 0 ? firstColumnClass : "flex-1 text-right"}
-          >
-            {unit ? `${title}\n${unit}` : title}
-          </Text>
+            title={title}
+            unit={unit}
+            emphasis={emphasis}
+            className={index === 0 ? firstColumnClass : NUMERIC_COLUMN_CLASSES}
+          />
         ))}
       </View>
       {rows.map((row, index) =>

@@ -89,8 +89,8 @@ export function useAppForm<const Fields extends FieldDefinitions>({
     setValues: (values) => {
       const newPrefills = createPrefills(fields, values as UntypedValues, units);
       setPrefills((oldPrefills) => ({ ...oldPrefills, ...newPrefills }));
-      for (const [name, { text }] of Object.entries(newPrefills)) {
-        setValue(name, text, { shouldDirty: true });
+      for (const [name, prefill] of Object.entries(newPrefills)) {
+        setValue(name, prefill.text, { shouldDirty: true });
         handleFieldChange(name);
       }
     },

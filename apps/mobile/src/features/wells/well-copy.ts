@@ -3,13 +3,14 @@ import { MAXIMUM_NAME_LENGTH } from "../../storage/schemas/primitives";
 
 const COPY_SUFFIX = " copy";
 
-/** Returns a well's data for a duplicate. A leak-off test and slow rates belong to the hole in which they were taken. */
+/** Returns a well's data for a duplicate. A leak-off test, slow rates and a washout belong to their own hole. */
 export function createWellCopy(well: Well): Well {
   return {
     ...well,
     name: `${well.name.slice(0, MAXIMUM_NAME_LENGTH - COPY_SUFFIX.length)}${COPY_SUFFIX}`,
     leakOffTest: undefined,
     slowRates: [],
+    washoutPct: undefined,
     depthUpdatedAt: undefined,
     mudWeightUpdatedAt: undefined,
   };

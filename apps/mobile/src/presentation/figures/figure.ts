@@ -1,7 +1,7 @@
 import type { DisplayRounding, Quantity, UnitSystem } from "@standpipe/engine";
 import { formatList, uncapitalizeLabel } from "../text-formats";
 
-/** Operators and constants as text, and terms as figures. The operators are + − × ÷ ² and parentheses. */
+/** Operators and constants as text, and terms as figures. The operators are + − × ÷ ² ^ and parentheses. */
 export type Formula = readonly (string | Figure)[];
 
 /** A labelled value with the formula that explains it. The engine calculates the value; the formula is only shown. */
