@@ -1,1 +1,2 @@
-export {};
+export * from "./converter-units";
+export * from "./converter-values";

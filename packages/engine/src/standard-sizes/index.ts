@@ -1,1 +1,3 @@
-export {};
+export * from "./size";
+export * from "./size-search";
+export * from "./standard-sizes";
