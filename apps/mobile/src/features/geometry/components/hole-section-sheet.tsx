@@ -8,11 +8,13 @@ import {
 import type { ReactElement } from "react";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
-import { useAppForm } from "../../../components/form/use-app-form";
+import { useAppForm, useFormValue } from "../../../components/form/use-app-form";
 import { useQuantityFormatter } from "../../../state/settings";
 import type { Well } from "../../../state/well-assembly";
+import { createHoleTarget, SizePicker } from "../../capacities";
 import { findHoleSectionIssue, HOLE_SECTION_FIELDS } from "../geometry-forms";
 import { useGeometryUpdates } from "../use-geometry-updates";
+import { DimensionRows } from "./dimension-rows";
 import type { ItemSheetProps } from "./item-sheet-props";
 
 export function HoleSectionSheet({ well, itemIndex, onClose }: ItemSheetProps): ReactElement {
@@ -30,6 +32,7 @@ export function HoleSectionSheet({ well, itemIndex, onClose }: ItemSheetProps): 
     initialValues: isNew ? suggestHoleSection(well) : well.holeSections[itemIndex],
     findIssue: (section) => findHoleSectionIssue(section, { well, editedWell: applySection(section), formatter }),
   });
+  const kind = useFormValue(form, "kind");
 
   return (
     <FormSheet
@@ -40,7 +43,8 @@ export function HoleSectionSheet({ well, itemIndex, onClose }: ItemSheetProps): 
       onClose={onClose}
     >
       <FieldRow form={form} names={["kind"]} />
-      <FieldRow form={form} names={["innerDiameter", "topMd", "bottomMd"]} />
+      <SizePicker targets={[createHoleTarget(form, "innerDiameter", kind)]} unitSystem={well.unitSystem} />
+      <DimensionRows form={form} diameterNames={["innerDiameter"]} lengthNames={["topMd", "bottomMd"]} />
     </FormSheet>
   );
 }

@@ -8,11 +8,13 @@ import {
 import { useState, type ReactElement } from "react";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
-import { useAppForm } from "../../../components/form/use-app-form";
+import { useAppForm, useFormValue } from "../../../components/form/use-app-form";
 import { useQuantityFormatter } from "../../../state/settings";
 import type { Well } from "../../../state/well-assembly";
+import { createPipeTarget, SizePicker } from "../../capacities";
 import { findStringComponentIssue, STRING_COMPONENT_FIELDS } from "../geometry-forms";
 import { useGeometryUpdates } from "../use-geometry-updates";
+import { DimensionRows } from "./dimension-rows";
 import type { ItemSheetProps } from "./item-sheet-props";
 import { StringPositionControl } from "./string-position-control";
 
@@ -36,6 +38,7 @@ export function StringComponentSheet({ well, itemIndex, onClose }: ItemSheetProp
     findIssue: (component) =>
       findStringComponentIssue(component, { well, editedWell: applyComponent(component), formatter }),
   });
+  const kind = useFormValue(form, "kind");
 
   return (
     <FormSheet
@@ -46,7 +49,8 @@ export function StringComponentSheet({ well, itemIndex, onClose }: ItemSheetProp
       onClose={onClose}
     >
       <FieldRow form={form} names={["kind"]} />
-      <FieldRow form={form} names={["outerDiameter", "innerDiameter", "length"]} />
+      <SizePicker targets={[createPipeTarget(form, kind)]} unitSystem={well.unitSystem} />
+      <DimensionRows form={form} diameterNames={["outerDiameter", "innerDiameter"]} lengthNames={["length"]} />
       {!isNew && well.stringComponents.length > 1 && (
         <StringPositionControl
           otherComponents={wellWithoutComponent.stringComponents}

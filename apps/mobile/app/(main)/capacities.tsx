@@ -1,0 +1,1 @@
+export { CapacitiesScreen as default } from "../../src/features/capacities/capacities-screen";

@@ -1,0 +1,2 @@
+export { SizePicker } from "./components/size-picker";
+export { createHoleTarget, createPipeTarget } from "./size-targets";
