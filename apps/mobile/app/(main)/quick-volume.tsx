@@ -1,0 +1,1 @@
+export { QuickVolumeScreen as default } from "../../src/features/quick-volume/quick-volume-screen";

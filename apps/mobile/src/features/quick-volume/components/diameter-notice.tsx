@@ -1,0 +1,21 @@
+import { validateQuickVolumeInput, type QuantityFormatter, type QuickVolumeError } from "@standpipe/engine";
+import { InlineNotice, type Message } from "@standpipe/ui";
+import type { ReactNode } from "react";
+import { describeWellIssue } from "../../../presentation/geometry-messages";
+import { useQuantityFormatter } from "../../../state/settings";
+import { useDiameters, type QuickVolumeFormProps } from "../quick-volume-form";
+
+function describeDiameterError(error: QuickVolumeError, formatter: QuantityFormatter): Message {
+  if (error.code !== "outerDiameterTooLarge") return describeWellIssue(error, formatter);
+  return {
+    title: "Pipe larger than hole",
+    detail: `Pipe OD must be smaller than the ${formatter.formatText(error.holeDiameter, "diameter", "entered")} hole.`,
+  };
+}
+
+/** Explains why there are no figures. Unlike a form's own errors, it stays while another field is typed. */
+export function DiameterNotice({ form }: QuickVolumeFormProps): ReactNode {
+  const formatter = useQuantityFormatter(form.units.unitSystem);
+  const [error] = validateQuickVolumeInput(useDiameters(form));
+  return error && <InlineNotice severity="error" {...describeDiameterError(error, formatter)} />;
+}
