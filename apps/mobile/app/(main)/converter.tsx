@@ -1,0 +1,1 @@
+export { ConverterScreen as default } from "../../src/features/converter/converter-screen";
