@@ -164,6 +164,15 @@ describe("with a well", () => {
     expect(getFigureText("Volume to pump")).toBe("1295.8 bbl");
   });
 
+  test("warns that the well's shoe is not the weak point of tubing", async () => {
+    await renderApp("/calculators/bullheading", [addPreparedWell("vertical")]);
+    await selectWell("Redbank 14");
+
+    await pressControl("Tubing", "radio");
+
+    expect(screen.getByRole("alert", { name: /^Tubing limits are for a well with a packer/ })).toBeOnTheScreen();
+  });
+
   test("flags a volumetric step at MAASP and explains it on a tap", async () => {
     await renderApp("/calculators/volumetric", [addPreparedWell("vertical")]);
     await selectWell("Redbank 14");

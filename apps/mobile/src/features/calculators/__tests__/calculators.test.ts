@@ -99,8 +99,9 @@ test.each([
   // 720 + 100 + 6 * 100 = 1420 psi, against a MAASP of 1419.6 psi
   ["volumetric", {}, "MAASP is reached in steps 6 to 10"],
   ["volumetric", { lotEmw: undefined }, "Not checked against MAASP"],
-  ["volumetric", { sicp: undefined }, "The steps need SICP and a safety margin"],
+  ["volumetric", { sicp: undefined }, "The steps need SICP"],
   ["lubricate and bleed", { sicp: 1350 }, "MAASP is reached in step 1"],
+  ["lubricate and bleed", { sicp: 0, safetyMargin: 0 }, "There is no pressure to bleed"],
   ["kick tolerance", { kickIntensity: 3 }, "No tolerance at this kick intensity"],
 ])("%s with %j gives a notice", (exampleName, changes, expectedTitle) => {
   expect(evaluateChangedExample(exampleName, changes).notices).toMatchObject([{ title: expectedTitle }]);

@@ -50,6 +50,14 @@ const FIELDS = {
 
 type Context = CalculatorContext<typeof FIELDS>;
 
+/** Kill fluid in a string that reaches below an open shoe adds to the pressure there, which the limits leave out. */
+const OPEN_ANNULUS_NOTICE = {
+  severity: "warning",
+  title: "Tubing limits are for a well with a packer",
+  detail:
+    "Replace the well’s shoe with the top perforation. Down a drill string, the shoe can break below these limits.",
+} as const;
+
 function createLimitFigure(
   context: Context,
   label: string,
@@ -91,7 +99,7 @@ function createVolumeFigure({ values, inputs, unitSystem, createResult }: Contex
 }
 
 function createResults(context: Context): CalculatorResults {
-  const { values, inputs } = context;
+  const { values, inputs, wellData } = context;
   const fracturePressure = calculateHydrostaticFigure("Fracture pressure", inputs.fractureEmw, inputs.weakPointTvd);
   const startLimit = createLimitFigure(context, "Limit at the start", fracturePressure, inputs.wellFluidWeight);
   const endLimit = createLimitFigure(context, "Limit at the end", fracturePressure, inputs.killFluidWeight);
@@ -104,6 +112,7 @@ function createResults(context: Context): CalculatorResults {
   });
   return {
     lead: volume,
+    notices: wellData && values.path === "tubing" ? [OPEN_ANNULUS_NOTICE] : [],
     sections: [
       {
         title: "Highest surface pressure",
@@ -125,7 +134,7 @@ export const BULLHEADING_CALCULATOR = defineCalculator({
     {
       title: "Fluids and limits",
       rows: [["wellFluidWeight", "killFluidWeight"], ["fractureEmw", "weakPointTvd"], ["equipmentRating"]],
-      note: "The weak point is the shoe, or the top perforation when pumping down tubing. The rating is optional.",
+      note: "The weak point is the shoe, or the top perforation for tubing with a packer. The rating is optional.",
     },
     {
       title: "Pump down",

@@ -24,8 +24,12 @@ type Context = CalculatorContext<typeof FIELDS>;
 
 function listWarnings({ values: { sidpp }, wellData }: Context, kmw: number | undefined): KillSheetWarning[] {
   if (sidpp === undefined || kmw === undefined) return [];
-  if (wellData) return listPressureWarnings(wellData.well, { ...wellData.input, sidpp }, { kmw });
-  return sidpp === 0 ? [{ code: "zeroSidpp" }] : [];
+  if (!wellData) return sidpp === 0 ? [{ code: "zeroSidpp" }] : [];
+  const { well, input, warnings } = wellData;
+  return [
+    ...listPressureWarnings(well, { ...input, sidpp }, { kmw }),
+    ...warnings.filter(({ code }) => code === "bitOffBottom"),
+  ];
 }
 
 function createResults(context: Context): CalculatorResults {

@@ -10,6 +10,7 @@ import {
 import type { Message } from "@standpipe/ui";
 import type { FieldDefinitions } from "../../../components/form/field-definitions";
 import { createFormula, type Figure, type Formula } from "../../../presentation/figures/figure";
+import { formatList, uncapitalizeLabel } from "../../../presentation/text-formats";
 import {
   calculateIfComplete,
   type CalculatorContext,
@@ -147,11 +148,9 @@ export function createStepResults(context: StepContext, method: StepMethod): Cal
   });
   const lastStep = steps?.at(-1);
   if (!steps || !lastStep) {
-    return {
-      lead: stepVolume,
-      notices: [{ severity: "info", title: "The steps need SICP and a safety margin" }],
-      sections,
-    };
+    const missingLabels = [...inputs.sicp.missingInputs, ...inputs.safetyMargin.missingInputs].map(uncapitalizeLabel);
+    const title = steps ? "There is no pressure to bleed" : `The steps need ${formatList(missingLabels)}`;
+    return { lead: stepVolume, notices: [{ severity: "info", title }], sections };
   }
 
   const rows = steps.map(createRow);
