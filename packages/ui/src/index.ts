@@ -14,6 +14,7 @@ export * from "./components/progress-bar";
 export * from "./components/search-field";
 export * from "./components/segmented-control";
 export * from "./components/select-field";
+export * from "./components/slider";
 export * from "./components/swipe-to-delete";
 export * from "./components/text-field";
 export * from "./components/text";

@@ -2,7 +2,9 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 const VARIANT_CLASSES = {
+  displayFigure: "font-heading-bold text-display-figure tracking-tighter tabular-nums",
   leadFigure: "font-heading-bold text-lead-figure tracking-tighter tabular-nums",
+  largeFigure: "font-heading-bold text-large-figure tracking-tight tabular-nums",
   pageTitle: "font-heading-bold text-page-title tracking-tight",
   figure: "font-heading-bold text-figure tracking-tight tabular-nums",
   smallFigure: "font-heading-bold text-sheet-title tracking-tight tabular-nums",
@@ -36,10 +38,15 @@ const COLOR_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-const LARGE_VARIANTS: readonly TextVariant[] = ["leadFigure", "pageTitle", "figure", "smallFigure"];
+const LARGE_VARIANTS: readonly TextVariant[] = ["leadFigure", "largeFigure", "pageTitle", "figure", "smallFigure"];
 
 /** Limits of the system text size. Text that is already large grows less, so that a figure stays on one line. */
 export const MAXIMUM_FONT_SCALE = { large: 1.3, regular: 2 } as const;
+
+function getMaximumFontScale(variant: TextVariant): number {
+  if (variant === "displayFigure") return 1;
+  return LARGE_VARIANTS.includes(variant) ? MAXIMUM_FONT_SCALE.large : MAXIMUM_FONT_SCALE.regular;
+}
 
 interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -50,7 +57,7 @@ export function Text({ variant = "body", color = "foreground", className = "", .
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAXIMUM_FONT_SCALE.large : MAXIMUM_FONT_SCALE.regular}
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Caption, Text, type TextColor } from "./text";
 
-export type ValueTextVariant = "leadFigure" | "figure" | "smallFigure" | "value";
+export type ValueTextVariant = "displayFigure" | "leadFigure" | "largeFigure" | "figure" | "smallFigure" | "value";
 
 interface ValueTextProps {
   readonly value: string;
@@ -13,12 +13,13 @@ interface ValueTextProps {
 
 /** A number, followed by its smaller and muted unit. Where space is short the unit wraps, never the number. */
 export function ValueText({ value, unit, variant = "value", color }: ValueTextProps): ReactElement {
+  const hasLargeUnit = variant === "displayFigure" || variant === "leadFigure";
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-1">
       <Text variant={variant} color={color}>
         {value}
       </Text>
-      {unit !== "" && <Caption variant={variant === "leadFigure" ? "largeUnit" : "caption"}>{unit}</Caption>}
+      {unit !== "" && <Caption variant={hasLargeUnit ? "largeUnit" : "caption"}>{unit}</Caption>}
     </View>
   );
 }

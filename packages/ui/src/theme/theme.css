@@ -57,8 +57,12 @@
   --font-body: SourceSans3_400Regular;
   --font-body-semibold: SourceSans3_600SemiBold;
 
+  --text-display-figure: 84px;
+  --text-display-figure--line-height: 92px;
   --text-lead-figure: 52px;
   --text-lead-figure--line-height: 60px;
+  --text-large-figure: 34px;
+  --text-large-figure--line-height: 40px;
   --text-page-title: 30px;
   --text-page-title--line-height: 38px;
   --text-figure: 26px;
