@@ -16,6 +16,8 @@ export function createBrowserServices(deviceServices: Services): Services {
   return {
     ...deviceServices,
     pdf: browserPdfService,
+    playHaptic: () => undefined,
+    keepScreenAwake: () => () => undefined,
     DateTimePicker: BrowserDateTimePicker,
     ...createScenarioServices(parameters),
   };

@@ -10,9 +10,11 @@ function FakeDateTimePicker({ title, onConfirm }) {
 /** The clock stands still until a test sets `clock.timestamp`. */
 export function createFakeServices(storedValues) {
   const clock = { timestamp: START_TIMESTAMP };
+  const keepAwake = { requestCount: 0 };
   let idCount = 0;
   return {
     clock,
+    keepAwake,
     store: createFakeStore(storedValues),
     pdf: {
       createFile: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
@@ -22,6 +24,13 @@ export function createFakeServices(storedValues) {
     },
     generateId: () => `id-${(idCount += 1)}`,
     getTimestamp: () => clock.timestamp,
+    playHaptic: jest.fn(),
+    keepScreenAwake() {
+      keepAwake.requestCount += 1;
+      return () => {
+        keepAwake.requestCount -= 1;
+      };
+    },
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -3,9 +3,11 @@ import { useRequiredContext } from "@standpipe/ui";
 import { useLocalSearchParams } from "expo-router";
 import { createContext, useMemo, type PropsWithChildren, type ReactElement } from "react";
 import { useCollection } from "../state/app-store-context";
+import { useKillLog } from "../state/kill-logs";
 import { listKillSheetChanges, useKillSheetEntries, type KillSheetEntry } from "../state/kill-sheets";
 import type { Well } from "../state/well-assembly";
 import { useWell } from "../state/wells";
+import type { KillLog } from "../storage/schemas/kill-log";
 import type { KillSheet } from "../storage/schemas/kill-sheet";
 import { NotFoundScreen } from "./not-found-screen";
 
@@ -15,6 +17,8 @@ export interface RouteKillSheet extends KillSheetEntry {
   readonly results: KillSheetResults;
   /** Not empty for a draft. */
   readonly changes: readonly SnapshotChange[];
+  /** A sheet with a log is a record, and is never rewritten. */
+  readonly log?: KillLog;
 }
 
 const RouteKillSheetContext = createContext<RouteKillSheet | undefined>(undefined);
@@ -32,9 +36,10 @@ export function KillSheetScope({ children }: PropsWithChildren): ReactElement {
   const well = useWell(sheet?.wellId);
   const pumps = useCollection("pumps");
   const results = useKillSheetResults(sheet);
+  const log = useKillLog(sheetId);
   if (!entry || !well || !results) return <NotFoundScreen />;
 
-  const value = { ...entry, well, results, changes: listKillSheetChanges(entry, well, pumps) };
+  const value = { ...entry, well, results, log, changes: listKillSheetChanges(entry, well, pumps) };
   return <RouteKillSheetContext value={value}>{children}</RouteKillSheetContext>;
 }
 

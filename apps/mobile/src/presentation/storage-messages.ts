@@ -12,6 +12,7 @@ const COLLECTION_TEXTS: Readonly<Record<CollectionName, { readonly label: string
     capacities: { label: "capacities", deletableItems: "capacities" },
     pumps: { label: "pumps", deletableItems: "pumps" },
     killSheets: { label: "kill sheets", deletableItems: "kill sheets" },
+    killLogs: { label: "kill logs", deletableItems: "kill sheets with a log" },
     settings: { label: "settings", deletableItems: "data" },
   };
 
@@ -34,6 +35,16 @@ export function describeWriteError(error: WriteError): string {
       return `There is no room for more ${label}. Delete ${deletableItems} that you no longer need, then try again.`;
     }
   }
+}
+
+/** A kill log keeps its changes in memory after a failed write, so the general message does not apply. */
+export function describeUnsavedLog(error: WriteError): Message {
+  const isRetryable = error.code === "writeFailed" || error.code === "invalidRecord";
+  const remedy = isRetryable ? "Check that the phone has free space." : describeWriteError(error);
+  return {
+    title: "Log not saved",
+    detail: `The monitor and Print still work, but new entries are lost if the app closes. ${remedy}`,
+  };
 }
 
 /** Returns what the user must know about the data that was loaded, if anything. */

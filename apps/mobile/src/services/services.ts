@@ -33,6 +33,9 @@ export interface Services {
   readonly generateId: () => string;
   /** Returns the milliseconds since the Unix epoch. */
   readonly getTimestamp: () => number;
+  readonly playHaptic: () => void;
+  /** Keeps the screen on until the returned function is called. */
+  readonly keepScreenAwake: () => () => void;
   /** Is open for as long as it is mounted. */
   readonly DateTimePicker: ComponentType<DateTimePickerProps>;
 }

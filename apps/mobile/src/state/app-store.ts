@@ -1,22 +1,34 @@
+import type { MonitorClock } from "@standpipe/engine";
 import { createStore, type StoreApi } from "zustand";
 import type { Services } from "../services/services";
 import { EMPTY_LOAD_RESULT, loadRecords, type LoadResult } from "../storage/load-records";
 import { createRecordWriter, type WriteError } from "../storage/record-writer";
+import type { KillLog } from "../storage/schemas/kill-log";
 import type { KillSheet } from "../storage/schemas/kill-sheet";
 import type { RecordUpdate } from "./record-update";
 
 /** A calculated sheet whose write is pending or has failed. */
-interface UnsavedKillSheet {
+export interface UnsavedKillSheet {
   readonly sheet: KillSheet;
   /** The changes to the well that are saved with the sheet. */
   readonly wellUpdate?: RecordUpdate;
   readonly hasFailed: boolean;
 }
 
+/** A log whose write is pending or has failed. */
+export interface UnsavedKillLog {
+  readonly log: KillLog;
+  /** Why the last write failed. */
+  readonly error?: WriteError;
+}
+
 /** What is kept in memory alone, so that a failed write does not block a result. */
 interface UnsavedState {
   readonly isDisclaimerDismissed: boolean;
   readonly unsavedKillSheets: readonly UnsavedKillSheet[];
+  readonly unsavedKillLogs: readonly UnsavedKillLog[];
+  /** The last tick of each kill monitor, by sheet id. A restart loses it, which the monitor treats as a gap. */
+  readonly monitorClocks: Readonly<Record<string, MonitorClock>>;
 }
 
 export interface AppState extends LoadResult, UnsavedState {
@@ -28,7 +40,12 @@ export interface AppState extends LoadResult, UnsavedState {
 
 export type AppStore = StoreApi<AppState>;
 
-const EMPTY_UNSAVED_STATE: UnsavedState = { isDisclaimerDismissed: false, unsavedKillSheets: [] };
+const EMPTY_UNSAVED_STATE: UnsavedState = {
+  isDisclaimerDismissed: false,
+  unsavedKillSheets: [],
+  unsavedKillLogs: [],
+  monitorClocks: {},
+};
 
 /** Loads the stored records into a new store. */
 export async function loadAppStore({ store, pdf, generateId, getTimestamp }: Services): Promise<AppStore> {

@@ -10,8 +10,9 @@ import { useMemo } from "react";
 import { storedResultsSchema, type KillSheet } from "../storage/schemas/kill-sheet";
 import type { Pump } from "../storage/schemas/pump";
 import { useAppState, useCollection } from "./app-store-context";
+import { deleteKillLogs } from "./kill-logs";
 import { findPump, getPumpOutput } from "./pumps";
-import { upsertRecord, type RecordUpdate } from "./record-update";
+import { combineUpdates, upsertRecord, type RecordUpdate } from "./record-update";
 import { extractWellModel, type Well } from "./well-assembly";
 import { hasShoeMoved } from "./wells";
 
@@ -77,8 +78,12 @@ export function saveKillSheet(sheet: KillSheet): RecordUpdate {
   return ({ killSheets }) => ({ killSheets: upsertRecord(killSheets, sheet) });
 }
 
+/** The sheet is written first: a log without a sheet is never shown. */
 export function deleteKillSheet(sheetId: string): RecordUpdate {
-  return ({ killSheets }) => ({ killSheets: killSheets.filter(({ id }) => id !== sheetId) });
+  return combineUpdates(
+    ({ killSheets }) => ({ killSheets: killSheets.filter(({ id }) => id !== sheetId) }),
+    deleteKillLogs(({ id }) => id === sheetId),
+  );
 }
 
 /** Returns the stored sheets and the unsaved ones. An unsaved edit replaces its stored sheet. */

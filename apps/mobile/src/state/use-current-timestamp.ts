@@ -1,23 +1,27 @@
-import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { AppState, type AppStateStatus } from "react-native";
 import { useServices } from "../services/services";
 
 const ONE_MINUTE_MILLISECONDS = 60_000;
+
+/** Calls `onTick` at each interval, and with the new status when the app enters or leaves the foreground. */
+export function useClockTick(intervalMilliseconds: number, onTick: (appStatus?: AppStateStatus) => void): void {
+  const handleTick = useEffectEvent(onTick);
+
+  useEffect(() => {
+    const interval = setInterval(() => handleTick(), intervalMilliseconds);
+    const subscription = AppState.addEventListener("change", (appStatus) => handleTick(appStatus));
+    return () => {
+      clearInterval(interval);
+      subscription.remove();
+    };
+  }, [intervalMilliseconds]);
+}
 
 /** Returns the current time, refreshed at each interval and when the app returns to the foreground. */
 export function useCurrentTimestamp(intervalMilliseconds: number = ONE_MINUTE_MILLISECONDS): number {
   const { getTimestamp } = useServices();
   const [timestamp, setTimestamp] = useState(getTimestamp);
-
-  useEffect(() => {
-    const refreshTimestamp = (): void => setTimestamp(getTimestamp());
-    const interval = setInterval(refreshTimestamp, intervalMilliseconds);
-    const subscription = AppState.addEventListener("change", refreshTimestamp);
-    return () => {
-      clearInterval(interval);
-      subscription.remove();
-    };
-  }, [getTimestamp, intervalMilliseconds]);
-
+  useClockTick(intervalMilliseconds, () => setTimestamp(getTimestamp()));
   return timestamp;
 }

@@ -1,61 +1,59 @@
 import { createQuantityFormatter } from "@standpipe/engine";
 import { useConfirmation, useToast } from "@standpipe/ui";
 import { describeWellIssue } from "../presentation/geometry-messages";
+import { describeWriteError } from "../presentation/storage-messages";
 import { useServices } from "../services/services";
 import type { KillSheet } from "../storage/schemas/kill-sheet";
-import type { AppState } from "./app-store";
 import { useAppStore } from "./app-store-context";
-import { calculateKillSheetRecord, deleteKillSheet, saveKillSheet, type KillSheetContent } from "./kill-sheets";
-import { combineUpdates, type RecordUpdate } from "./record-update";
+import { findKillLog } from "./kill-logs";
+import { calculateKillSheetRecord, deleteKillSheet, type KillSheetContent } from "./kill-sheets";
+import type { RecordUpdate } from "./record-update";
 import { useDisplaySettings } from "./settings";
+import { findUnsavedSheet, setUnsavedLog, setUnsavedSheet, writeUnsavedRecords } from "./unsaved-records";
 import { useRecordUpdates } from "./use-record-updates";
-
-type UnsavedEntry = AppState["unsavedKillSheets"][number];
 
 interface KillSheetActions {
   /**
    * Calculates a sheet, makes it available at once, and saves it in the background together with `wellUpdate`.
+   * A sheet with a log is a record, so its new content becomes a sheet with a new id.
    * Returns undefined, after a toast, if it cannot be calculated.
    */
   readonly commitSheet: (content: KillSheetContent, wellUpdate?: RecordUpdate) => KillSheet | undefined;
+  /** Writes an unsaved sheet and its log as they are, and shows a toast on failure. */
+  readonly saveSheet: (sheetId: string) => Promise<void>;
   /** Resolves to whether the sheet was deleted. */
   readonly confirmSheetDeletion: (sheetId: string) => Promise<boolean>;
 }
 
 const DELETION_PROMPT = { title: "Delete this kill sheet?", detail: "This cannot be undone.", confirmLabel: "Delete" };
+const LOGGED_DELETION_PROMPT = {
+  ...DELETION_PROMPT,
+  detail: "Its kill log is deleted with it. This cannot be undone.",
+};
 
 export function useKillSheetActions(): KillSheetActions {
-  const { getTimestamp } = useServices();
+  const { generateId, getTimestamp } = useServices();
   const appStore = useAppStore();
   const display = useDisplaySettings();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const { saveUpdate, confirmDeletion } = useRecordUpdates();
+  const { confirmDeletion } = useRecordUpdates();
 
-  function findUnsavedEntry(sheetId: string): UnsavedEntry | undefined {
-    return appStore.getState().unsavedKillSheets.find(({ sheet }) => sheet.id === sheetId);
+  function hasKillLog(sheetId: string): boolean {
+    return findKillLog(appStore.getState(), sheetId) !== undefined;
   }
 
-  function setUnsavedEntry(sheetId: string, entry: UnsavedEntry | undefined): void {
-    appStore.setState(({ unsavedKillSheets }) => ({
-      unsavedKillSheets: unsavedKillSheets.filter(({ sheet }) => sheet.id !== sheetId).concat(entry ?? []),
-    }));
-  }
-
-  async function saveEntry(entry: UnsavedEntry): Promise<void> {
-    const { sheet, wellUpdate } = entry;
-    setUnsavedEntry(sheet.id, entry);
-    const isSaved = await saveUpdate(
-      wellUpdate ? combineUpdates(wellUpdate, saveKillSheet(sheet)) : saveKillSheet(sheet),
-    );
-    // A later edit of the sheet reports its own outcome.
-    if (findUnsavedEntry(sheet.id) === entry)
-      setUnsavedEntry(sheet.id, isSaved ? undefined : { ...entry, hasFailed: true });
+  async function saveSheet(sheetId: string): Promise<void> {
+    const error = await writeUnsavedRecords(appStore, sheetId);
+    if (error) showToast({ severity: "error", title: "Could not save", detail: describeWriteError(error) });
   }
 
   return {
+    saveSheet,
+
     commitSheet: (content, wellUpdate) => {
-      const result = calculateKillSheetRecord(content, new Date(getTimestamp()).toISOString());
+      const id = hasKillLog(content.id) ? generateId() : content.id;
+      const result = calculateKillSheetRecord({ ...content, id }, new Date(getTimestamp()).toISOString());
       if (!result.ok) {
         const formatter = createQuantityFormatter(content.snapshot.unitSystem, display);
         showToast({
@@ -65,20 +63,25 @@ export function useKillSheetActions(): KillSheetActions {
         });
         return undefined;
       }
-      void saveEntry({
+      setUnsavedSheet(appStore, id, {
         sheet: result.value,
-        wellUpdate: wellUpdate ?? findUnsavedEntry(content.id)?.wellUpdate,
+        wellUpdate: wellUpdate ?? findUnsavedSheet(appStore.getState(), id)?.wellUpdate,
         hasFailed: false,
       });
+      void saveSheet(id);
       return result.value;
     },
 
     confirmSheetDeletion: async (sheetId) => {
+      const prompt = hasKillLog(sheetId) ? LOGGED_DELETION_PROMPT : DELETION_PROMPT;
       const isStored = appStore.getState().records.killSheets.some(({ id }) => id === sheetId);
       const isDeleted = await (isStored
-        ? confirmDeletion(DELETION_PROMPT, deleteKillSheet(sheetId))
-        : requestConfirmation(DELETION_PROMPT));
-      if (isDeleted) setUnsavedEntry(sheetId, undefined);
+        ? confirmDeletion(prompt, deleteKillSheet(sheetId))
+        : requestConfirmation(prompt));
+      if (isDeleted) {
+        setUnsavedSheet(appStore, sheetId, undefined);
+        setUnsavedLog(appStore, sheetId, undefined);
+      }
       return isDeleted;
     },
   };

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { holeSectionRecordSchema, stringComponentRecordSchema } from "./schemas/geometry";
+import { killLogSchema } from "./schemas/kill-log";
 import { killSheetSchema } from "./schemas/kill-sheet";
 import { pumpSchema } from "./schemas/pump";
 import { savedCapacitySchema } from "./schemas/saved-capacity";
@@ -17,6 +18,7 @@ export const COLLECTIONS = {
   capacities: { key: "capacities", schema: savedCapacitySchema },
   pumps: { key: "pumps", schema: pumpSchema },
   killSheets: { key: "killsheets", schema: killSheetSchema },
+  killLogs: { key: "killlogs", schema: killLogSchema },
   settings: { key: "settings", schema: settingsSchema },
 } as const;
 
@@ -35,5 +37,6 @@ export const EMPTY_RECORDS: Records = {
   capacities: [],
   pumps: [],
   killSheets: [],
+  killLogs: [],
   settings: [],
 };

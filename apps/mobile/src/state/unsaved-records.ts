@@ -1,0 +1,47 @@
+import type { WriteError } from "../storage/record-writer";
+import type { AppState, AppStore, UnsavedKillLog, UnsavedKillSheet } from "./app-store";
+import { saveKillLog } from "./kill-logs";
+import { saveKillSheet } from "./kill-sheets";
+import { combineUpdates } from "./record-update";
+
+export function findUnsavedSheet({ unsavedKillSheets }: AppState, sheetId: string): UnsavedKillSheet | undefined {
+  return unsavedKillSheets.find(({ sheet }) => sheet.id === sheetId);
+}
+
+export function findUnsavedLog({ unsavedKillLogs }: AppState, sheetId: string): UnsavedKillLog | undefined {
+  return unsavedKillLogs.find(({ log }) => log.id === sheetId);
+}
+
+export function setUnsavedSheet(appStore: AppStore, sheetId: string, entry: UnsavedKillSheet | undefined): void {
+  appStore.setState(({ unsavedKillSheets }) => ({
+    unsavedKillSheets: unsavedKillSheets.filter(({ sheet }) => sheet.id !== sheetId).concat(entry ?? []),
+  }));
+}
+
+export function setUnsavedLog(appStore: AppStore, sheetId: string, entry: UnsavedKillLog | undefined): void {
+  appStore.setState(({ unsavedKillLogs }) => ({
+    unsavedKillLogs: unsavedKillLogs.filter(({ log }) => log.id !== sheetId).concat(entry ?? []),
+  }));
+}
+
+/**
+ * Writes whatever is unsaved of a sheet and its log as one update, so that a log is never stored against an older
+ * version of its sheet. Resolves to undefined on success. After a failure both stay in memory.
+ */
+export async function writeUnsavedRecords(appStore: AppStore, sheetId: string): Promise<WriteError | undefined> {
+  const sheetEntry = findUnsavedSheet(appStore.getState(), sheetId);
+  const logEntry = findUnsavedLog(appStore.getState(), sheetId);
+  const updates = [
+    sheetEntry?.wellUpdate,
+    sheetEntry && saveKillSheet(sheetEntry.sheet),
+    logEntry && saveKillLog(logEntry.log),
+  ].filter((update) => update !== undefined);
+  const error = await appStore.getState().applyUpdate(combineUpdates(...updates));
+
+  // A later edit reports its own outcome.
+  if (sheetEntry && findUnsavedSheet(appStore.getState(), sheetId)?.sheet === sheetEntry.sheet)
+    setUnsavedSheet(appStore, sheetId, error && { ...sheetEntry, hasFailed: true });
+  if (logEntry && findUnsavedLog(appStore.getState(), sheetId)?.log === logEntry.log)
+    setUnsavedLog(appStore, sheetId, error && { ...logEntry, error });
+  return error;
+}
