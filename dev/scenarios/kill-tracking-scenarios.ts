@@ -1,3 +1,35 @@
+import { updateWell } from "@standpipe/mobile/src/state/wells";
+import { addSampleKillLog } from "./sample-kill-log";
+import { addSampleKillSheet, addSampleWells } from "./sample-records";
 import type { Scenario } from "./scenario";
 
-export const KILL_TRACKING_SCENARIOS = {} satisfies Record<string, Scenario>;
+const KILL_IN_PROGRESS = [
+  addSampleWells(),
+  addSampleKillSheet("vertical"),
+  addSampleKillLog("vertical", "waitAndWeight", { stageName: "killCirculation", strokes: 840 }, [
+    { strokes: 30, drillPipePressure: 1130, casingPressure: 725, pitGain: 15, note: "At kill rate, ICP agrees" },
+    { strokes: 336, drillPipePressure: 1040, casingPressure: 675, pitGain: 16 },
+    { strokes: 672, drillPipePressure: 930, casingPressure: 690, pitGain: 17.5 },
+  ]),
+];
+
+export const KILL_TRACKING_SCENARIOS = {
+  "kill-in-progress": { updates: KILL_IN_PROGRESS },
+  "kill-on-changed-well": {
+    updates: [...KILL_IN_PROGRESS, updateWell("vertical", (well) => ({ ...well, mudWeight: 11 }))],
+  },
+  "kill-with-failing-writes": {
+    updates: KILL_IN_PROGRESS,
+    injectFaults: (store) => ({
+      store: { ...store, set: (key) => Promise.reject(new Error(`The scenario rejects the write of key ${key}`)) },
+    }),
+  },
+  "difficult-kicks": {
+    updates: [
+      addSampleWells(),
+      addSampleKillSheet("vertical", { sicp: 1150, pitGain: 65, lotEmw: 13.7, surfaceLineVolume: 12 }),
+      addSampleKillSheet("horizontal", { sicp: 900 }),
+      addSampleKillSheet("subsea", { chokeLineId: undefined, chokeLineLength: undefined }),
+    ],
+  },
+} satisfies Record<string, Scenario>;

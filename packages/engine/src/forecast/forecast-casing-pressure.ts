@@ -31,6 +31,8 @@ export interface CasingPressureForecast {
   readonly leakOffPressure?: number;
   /** `leakOffPressure` less `peakShoePressure`. */
   readonly shoeMargin?: number;
+  /** 0 on a surface well. */
+  readonly chokeLineFriction: number;
   readonly initialGasGradient: number;
   /** Undefined where the readings give no gradient, and `initialGasGradient` is the default. */
   readonly influxType?: InfluxType;
@@ -91,6 +93,7 @@ export function forecastCasingPressure(
     gasAtSurfaceStrokes: findGasArrivalStrokes(samples, 0),
     leakOffPressure,
     shoeMargin: leakOffPressure === undefined ? undefined : leakOffPressure - peakShoePressure,
+    chokeLineFriction: model.chokeLineFriction,
     initialGasGradient: model.initialGasGradient,
     influxType: model.influxType,
     openChokeWarning: findOpenChokeWarning(model, samples),

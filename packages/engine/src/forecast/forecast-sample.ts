@@ -21,13 +21,17 @@ export interface ForecastSample extends FluidBoundaries {
   readonly excessPressure: number;
   readonly shoePressure: number;
   readonly bottomholePressure: number;
+  readonly returnsHydrostaticPressure: number;
+  readonly openHoleHydrostaticPressure: number;
   readonly pitGain: number;
 }
 
 export function calculateForecastSample(model: ForecastModel, pumpedVolume: number): ForecastSample {
   const { well, flowPath, chokeLineFriction } = model;
   const column = calculateFluidColumn(model, pumpedVolume);
-  const backPressure = column.bottomholePressure - calculateColumnPressure(model, column, flowPath.returns.volume, 0);
+  const returnsHydrostaticPressure = calculateColumnPressure(model, column, flowPath.returns.volume, 0);
+  const openHoleHydrostaticPressure = calculateColumnPressure(model, column, model.openHoleVolume, well.shoeTvd);
+  const backPressure = column.bottomholePressure - returnsHydrostaticPressure;
   const excessPressure = Math.max(chokeLineFriction - backPressure, 0);
   const bottomholePressure = column.bottomholePressure + excessPressure;
   const { stringKillMudMd, returnsKillMudMd } = locateKillMud(flowPath, pumpedVolume - model.killMudArrival.rigFloor);
@@ -37,8 +41,10 @@ export function calculateForecastSample(model: ForecastModel, pumpedVolume: numb
     casingPressure: Math.max(backPressure - chokeLineFriction, 0),
     shutInCasingPressure: Math.max(backPressure, 0),
     excessPressure,
-    shoePressure: bottomholePressure - calculateColumnPressure(model, column, model.openHoleVolume, well.shoeTvd),
+    shoePressure: bottomholePressure - openHoleHydrostaticPressure,
     bottomholePressure,
+    returnsHydrostaticPressure,
+    openHoleHydrostaticPressure,
     pitGain: column.gasTop - column.gasBottom,
     stringKillMudMd,
     returnsKillMudMd,
@@ -64,6 +70,8 @@ export function interpolateForecastSample(samples: readonly ForecastSample[], st
     excessPressure: interpolateValue("excessPressure"),
     shoePressure: interpolateValue("shoePressure"),
     bottomholePressure: interpolateValue("bottomholePressure"),
+    returnsHydrostaticPressure: interpolateValue("returnsHydrostaticPressure"),
+    openHoleHydrostaticPressure: interpolateValue("openHoleHydrostaticPressure"),
     pitGain: interpolateValue("pitGain"),
     stringKillMudMd: interpolateValue("stringKillMudMd"),
     returnsKillMudMd: interpolateValue("returnsKillMudMd"),

@@ -44,12 +44,6 @@ export function getKillStage({ stages }: KillPlan, stageName: KillStageName): Ki
   return stage;
 }
 
-/** Returns the stages up to and including the named one. The surface line leads into the kill circulation unprompted. */
-export function listReachedStages(plan: KillPlan, stageName: KillStageName): KillStage[] {
-  const lastStage = getKillStage(plan, stageName === "surfaceLine" ? "killCirculation" : stageName);
-  return plan.stages.slice(0, plan.stages.indexOf(lastStage) + 1);
-}
-
 /** Returns the strokes of the earlier stages, which is where the stage starts in the forecast. */
 export function getStageOffset(plan: KillPlan, stageName: KillStageName): number {
   return plan.stages

@@ -5,7 +5,7 @@ import { findFillTopMd } from "../kill-sheet";
 import { calculatePumpingMinutes } from "../strokes";
 import { getKillStage, getStageOffset, type KillPlan, type KillPosition } from "./kill-plan";
 import type { KillMilestone, KillPlanStep, KillStage } from "./kill-stages";
-import type { StrokeCounter } from "./stroke-counter";
+import type { PumpState, StrokeCounter } from "./stroke-counter";
 
 export interface MilestoneProgress extends KillMilestone {
   /** The part of the strokes from the previous milestone that is pumped, 0 to 1. */
@@ -110,7 +110,7 @@ export function locateKillFluids(
  * Returns the limit that applies. The lower after-kill limit takes over as soon as kill mud reaches the shoe, and the
  * adjusted limit applies while mud returns through a choke line.
  */
-export function selectMaaspName(plan: KillPlan, { stageName, strokes, isPumping }: StrokeCounter): MaaspName {
+export function selectMaaspName(plan: KillPlan, { stageName, strokes, isPumping }: PumpState): MaaspName {
   if (stageName === "riser") return "maaspAfter";
   const hasKillMudAtShoe =
     stageName === "killCirculation" &&

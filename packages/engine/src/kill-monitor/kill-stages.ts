@@ -145,7 +145,7 @@ function createRiserStage(input: KillStageInput): KillStage {
 export function listKillStages(input: KillStageInput): KillStage[] {
   return [
     ...(input.method === "drillers" ? [createFirstCirculationStage(input)] : []),
-    ...(input.surfaceLineVolume > 0 ? [createSurfaceLineStage(input)] : []),
+    ...(countStrokes(input, input.surfaceLineVolume) > 0 ? [createSurfaceLineStage(input)] : []),
     createKillCirculationStage(input),
     ...(input.path.riserIntervals.length > 0 ? [createRiserStage(input)] : []),
   ];

@@ -5,8 +5,11 @@ import type { MonitorClock } from "./monitor-clock";
 export const KILL_EVENT_KINDS = ["pumpsOn", "pumpsOff", "strokesSet", "stageStarted", "ended", "resumed"] as const;
 export type KillEventKind = (typeof KILL_EVENT_KINDS)[number];
 
-export interface StrokeCounter extends KillPosition {
+export interface PumpState extends KillPosition {
   readonly isPumping: boolean;
+}
+
+export interface StrokeCounter extends PumpState {
   /** The count has run through a gap, so no pressure may be derived from it. */
   readonly needsRigCounter: boolean;
 }

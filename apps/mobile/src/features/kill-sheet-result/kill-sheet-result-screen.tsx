@@ -1,5 +1,5 @@
 import type { KillMethod } from "@standpipe/engine";
-import { Button, Screen } from "@standpipe/ui";
+import { Button, ListCard, Screen } from "@standpipe/ui";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useRouteKillSheet } from "../../components/kill-sheet-scope";
@@ -8,6 +8,7 @@ import { ScreenHeader } from "../../components/screen-header";
 import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
 import { formatClockTime } from "../../presentation/time-formats";
 import { useKillSheetActions } from "../../state/use-kill-sheet-actions";
+import { ForecastLink } from "../forecast";
 import { DetailSections } from "./components/detail-sections";
 import { KeyFigures } from "./components/key-figures";
 import { MethodSections } from "./components/method-sections";
@@ -15,9 +16,10 @@ import { ResultFooter } from "./components/result-footer";
 import { StatusNotices } from "./components/status-notices";
 
 export function KillSheetResultScreen(): ReactElement {
-  const { well, sheet, results } = useRouteKillSheet();
+  const { well, sheet, results, log } = useRouteKillSheet();
   const { confirmSheetDeletion } = useKillSheetActions();
-  const [method, setMethod] = useState<KillMethod>("waitAndWeight");
+  const [selectedMethod, setSelectedMethod] = useState<KillMethod>();
+  const method = selectedMethod ?? log?.method ?? "waitAndWeight";
   const data = { well: sheet.snapshot, input: sheet, results };
   const figures = createSheetFigures(data);
 
@@ -38,7 +40,10 @@ export function KillSheetResultScreen(): ReactElement {
     >
       <StatusNotices />
       <KeyFigures data={data} figures={figures} />
-      <MethodSections data={data} figures={figures} method={method} onMethodChange={setMethod} />
+      <ListCard>
+        <ForecastLink sheetId={sheet.id} />
+      </ListCard>
+      <MethodSections data={data} figures={figures} method={method} onMethodChange={setSelectedMethod} />
       <DetailSections data={data} figures={figures} />
       <Button
         label="Delete kill sheet"

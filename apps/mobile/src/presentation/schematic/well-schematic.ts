@@ -1,5 +1,6 @@
 import type { DepthRange, WellModel } from "@standpipe/engine";
 import type { DrawingModel, DrawingShape } from "@standpipe/ui";
+import { drawChokeLine } from "./choke-line-shapes";
 import { drawSchematicLabels, LABEL_HEIGHT, type SchematicLabel } from "./schematic-labels";
 import { BORE_WIDTH_RATIO, createSchematicScale, type SchematicScale } from "./schematic-scale";
 import { drawWellbore, type SchematicFluid } from "./wellbore-shapes";
@@ -12,6 +13,8 @@ interface SchematicOptions {
   readonly wellboreWidth?: number;
   readonly labels?: readonly SchematicLabel[];
   readonly fluids?: readonly SchematicFluid[];
+  /** For a subsea well. */
+  readonly hasChokeLine?: boolean;
   /** Depth ranges to mark as wrong. */
   readonly errorRanges?: readonly DepthRange[];
 }
@@ -32,9 +35,10 @@ function drawErrorRange({ topMd, bottomMd }: DepthRange, { width, getY }: Schema
 }
 
 export function drawWellSchematic(well: WellModel, options: SchematicOptions): DrawingModel {
-  const { width, minimumHeight, wellboreWidth = width, labels = [], fluids, errorRanges = [] } = options;
+  const { width, minimumHeight, wellboreWidth = width, labels = [], fluids = [], errorRanges = [] } = options;
   const height = Math.max(minimumHeight, labels.length * LABEL_HEIGHT);
   const scale = createSchematicScale(well, { width: wellboreWidth, height });
+  const chokeLineFluids = fluids.filter(({ conduit }) => conduit === "chokeLine");
   return {
     width,
     height,
@@ -42,6 +46,7 @@ export function drawWellSchematic(well: WellModel, options: SchematicOptions): D
       ...drawWellbore(well, scale, fluids),
       ...errorRanges.map((range) => drawErrorRange(range, scale)),
       ...drawSchematicLabels(labels, scale),
+      ...(options.hasChokeLine ? drawChokeLine(well, chokeLineFluids, scale) : []),
     ],
   };
 }

@@ -12,7 +12,7 @@ import { BORE_WIDTH_RATIO, type SchematicScale } from "./schematic-scale";
 
 /** A fluid other than the original mud, which fills the rest of the well. */
 export interface SchematicFluid extends DepthRange {
-  readonly conduit: "string" | "annulus";
+  readonly conduit: "string" | "annulus" | "chokeLine";
   readonly color: ColorToken;
 }
 

@@ -1,3 +1,4 @@
+import { hasKillEnded } from "@standpipe/engine";
 import { Badge, ListRow } from "@standpipe/ui";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -5,6 +6,7 @@ import { QuantityValue } from "../../../components/quantity-value";
 import type { WellProps } from "../../../components/well-scope";
 import { formatDateTime } from "../../../presentation/time-formats";
 import { useCollection } from "../../../state/app-store-context";
+import { useKillLog } from "../../../state/kill-logs";
 import { listKillSheetChanges, type KillSheetEntry } from "../../../state/kill-sheets";
 import { useQuantityFormatter } from "../../../state/settings";
 
@@ -15,7 +17,9 @@ interface KillSheetListItemProps extends WellProps {
 export function KillSheetListItem({ entry, well }: KillSheetListItemProps): ReactElement {
   const { id, kickTime, sidpp, results, snapshot } = entry.sheet;
   const { formatText } = useQuantityFormatter(snapshot.unitSystem);
-  const isDraft = listKillSheetChanges(entry, well, useCollection("pumps")).length > 0;
+  const pumps = useCollection("pumps");
+  const log = useKillLog(id);
+  const isDraft = !log && listKillSheetChanges(entry, well, pumps).length > 0;
 
   return (
     <ListRow
@@ -32,6 +36,7 @@ export function KillSheetListItem({ entry, well }: KillSheetListItemProps): Reac
             suffix="kill mud"
           />
           {isDraft && <Badge label="Draft" color="warning" />}
+          {log && <Badge label={hasKillEnded(log.events) ? "Kill ended" : "Kill in progress"} />}
           {entry.saveStatus === "failed" && <Badge label="Not saved" color="destructive" />}
         </>
       }

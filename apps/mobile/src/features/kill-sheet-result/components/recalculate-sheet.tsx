@@ -1,4 +1,5 @@
 import { Button, Caption, SegmentedControl, Sheet, Text } from "@standpipe/ui";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { RouteKillSheet } from "../../../components/kill-sheet-scope";
@@ -14,7 +15,7 @@ interface RecalculateSheetProps {
 }
 
 export function RecalculateSheet({
-  routeSheet: { sheet, well, changes },
+  routeSheet: { sheet, well, changes, log },
   onClose,
 }: RecalculateSheetProps): ReactElement {
   const pumps = useCollection("pumps");
@@ -30,7 +31,10 @@ export function RecalculateSheet({
       : [describeValueChange({ property: "lotEmw", oldValue: sheet.lotEmw, newValue: content.lotEmw }, formatter)];
 
   function handleRecalculate(): void {
-    if (commitSheet(content)) onClose();
+    const calculatedSheet = commitSheet(content);
+    if (!calculatedSheet) return;
+    onClose();
+    if (calculatedSheet.id !== sheet.id) router.replace(`/kill-sheets/${calculatedSheet.id}`);
   }
 
   return (
@@ -61,6 +65,7 @@ export function RecalculateSheet({
           <Caption>Use the new mud weight only if it was in the well when SIDPP was read.</Caption>
         </>
       )}
+      {log && <Caption>This makes a new kill sheet. The log stays with the present one.</Caption>}
       <Button label="Recalculate" onPress={handleRecalculate} />
     </Sheet>
   );

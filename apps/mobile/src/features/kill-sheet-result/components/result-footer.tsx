@@ -1,11 +1,12 @@
-import type { KillMethod } from "@standpipe/engine";
+import { hasKillEnded, type KillMethod } from "@standpipe/engine";
 import { Button } from "@standpipe/ui";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CrossCheckNotice } from "../../../components/cross-check-notice";
 import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
 import { useKillSheetActions } from "../../../state/use-kill-sheet-actions";
-import { createKillSheetReport, PrintButton } from "../../print";
+import { createKillReport, createKillSheetReport, PrintButton } from "../../print";
 
 const SAVE_BUTTONS = {
   saved: { label: "Saved", icon: "check", isDisabled: true },
@@ -19,7 +20,8 @@ interface ResultFooterProps {
 
 export function ResultFooter({ method }: ResultFooterProps): ReactElement {
   const routeSheet = useRouteKillSheet();
-  const { commitSheet } = useKillSheetActions();
+  const { sheet, log } = routeSheet;
+  const { saveSheet } = useKillSheetActions();
   return (
     <>
       <CrossCheckNotice />
@@ -28,12 +30,19 @@ export function ResultFooter({ method }: ResultFooterProps): ReactElement {
           {...SAVE_BUTTONS[routeSheet.saveStatus]}
           variant="secondary"
           className="grow"
-          onPress={() => commitSheet(routeSheet.sheet)}
+          onPress={() => saveSheet(sheet.id)}
         />
         <PrintButton
           label="Print"
           className="grow"
-          createReport={(display) => createKillSheetReport(routeSheet, method, display)}
+          createReport={(display) =>
+            log ? createKillReport(routeSheet, log, display) : createKillSheetReport(routeSheet, method, display)
+          }
+        />
+        <Button
+          label={log && hasKillEnded(log.events) ? "Kill log" : "Track kill"}
+          className="grow"
+          onPress={() => router.navigate(`/kill-sheets/${sheet.id}/monitor?method=${method}`)}
         />
       </View>
     </>

@@ -1,0 +1,51 @@
+import { Notice, Screen } from "@standpipe/ui";
+import { useMemo, type ReactElement } from "react";
+import { CrossCheckNotice } from "../../components/cross-check-notice";
+import { IncompleteSheetState } from "../../components/incomplete-sheet-state";
+import { useRouteKillSheet } from "../../components/kill-sheet-scope";
+import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
+import { ScreenHeader } from "../../components/screen-header";
+import { formatClockTime } from "../../presentation/time-formats";
+import { useQuantityFormatter } from "../../state/settings";
+import { AssumptionsRow } from "./components/assumptions-row";
+import { FluidExplorer } from "./components/fluid-explorer";
+import { MethodComparison } from "./components/method-comparison";
+import { describeForecastErrors, listForecastNotices } from "./forecast-messages";
+import { forecastBothMethods, type ForecastViewProps } from "./method-forecasts";
+
+function ForecastSections(props: ForecastViewProps): ReactElement {
+  return (
+    <>
+      {listForecastNotices(props).map((notice) => (
+        <Notice key={notice.title} {...notice} />
+      ))}
+      <AssumptionsRow {...props} />
+      <MethodComparison {...props} />
+      <FluidExplorer {...props} />
+    </>
+  );
+}
+
+export function ForecastScreen(): ReactElement {
+  const { well, sheet } = useRouteKillSheet();
+  const formatter = useQuantityFormatter(sheet.snapshot.unitSystem);
+  const result = useMemo(() => forecastBothMethods(sheet.snapshot, sheet), [sheet]);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Forecast" subtitle={`${well.name} · Kick at ${formatClockTime(sheet.kickTime)}`} />}
+      footer={<CrossCheckNotice />}
+    >
+      <OutdatedSheetNotice />
+      {result.ok ? (
+        <ForecastSections sheet={sheet} forecasts={result.value} />
+      ) : (
+        <IncompleteSheetState
+          icon="chart-bell-curve"
+          title="No forecast for this sheet"
+          description={describeForecastErrors(result.errors, formatter)}
+        />
+      )}
+    </Screen>
+  );
+}

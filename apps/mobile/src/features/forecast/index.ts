@@ -1,0 +1,1 @@
+export { ForecastLink } from "./components/forecast-link";

@@ -1,0 +1,288 @@
+import { screen } from "@testing-library/react-native";
+import { addSampleKillLog } from "../../../../../../dev/scenarios/sample-kill-log";
+import {
+  addPreparedWell,
+  addSampleKillSheet,
+  createSeededServices,
+  fillFields,
+  getField,
+  getFigureText,
+  getPrintedText,
+  launchApp,
+  navigateTo,
+  pressControl,
+  renderApp,
+  restartApp,
+} from "../../../../test";
+import { selectUnitPreset } from "../../../state/settings";
+import { updateWell } from "../../../state/wells";
+import {
+  getScheduledPressure,
+  getStoredLog,
+  logReading,
+  openMonitor,
+  runClock,
+  setStrokes,
+  shiftClock,
+  startKill,
+} from "./monitor-actions";
+
+const SHEET_URL = "/kill-sheets/vertical";
+const MONITOR_URL = `${SHEET_URL}/monitor`;
+const READING = { strokes: 672, drillPipePressure: 930, casingPressure: 690, pitGain: 17.5, note: "Choke <b>1/2</b>" };
+const LOGGED_KILL = [
+  addPreparedWell("vertical"),
+  addSampleKillSheet("vertical"),
+  addSampleKillLog("vertical", "waitAndWeight", { stageName: "killCirculation", strokes: 840 }, [READING]),
+];
+const WELL_CHANGE = updateWell("vertical", (well) => ({ ...well, tvdBit: 9000, mudWeight: 11 }));
+
+describe("a reading", () => {
+  test("is stored at the current strokes", async () => {
+    const services = await startKill();
+    await runClock(services, 10);
+
+    await logReading({ "Drill pipe pressure": "1040", "Casing pressure": "690", "Pit gain": "16,5", Note: "Steady" });
+
+    expect(getStoredLog(services).readings).toMatchObject([
+      { strokes: 300, drillPipePressure: 1040, casingPressure: 690, pitGain: 16.5, note: "Steady" },
+    ]);
+  });
+
+  test("typed in metric units is stored in the sheet's field units", async () => {
+    const services = await renderApp(MONITOR_URL, [...LOGGED_KILL, selectUnitPreset("metric")]);
+
+    await logReading({ "Casing pressure": "6895", Strokes: "850" });
+
+    expect(getStoredLog(services).readings[1].casingPressure).toBeCloseTo(1000, 1);
+  });
+
+  test("needs a value or a note", async () => {
+    await startKill();
+
+    await logReading({});
+
+    expect(screen.getByText("Enter a pressure, the pit gain or a note")).toBeOnTheScreen();
+  });
+
+  test("has no strokes filled in after a gap", async () => {
+    await shiftClock(await startKill(), 10);
+
+    await pressControl("Log reading");
+
+    expect(getField("Strokes")).toHaveDisplayValue("");
+  });
+
+  test("is plotted over the schedule and the forecast", async () => {
+    await renderApp(MONITOR_URL, LOGGED_KILL);
+
+    expect(screen.getByLabelText("Drill pipe pressure: chart against strokes, with 1 reading.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Casing pressure: chart against strokes, with 1 reading.")).toBeOnTheScreen();
+  });
+
+  test("can be corrected", async () => {
+    const services = await renderApp(MONITOR_URL, LOGGED_KILL);
+
+    await pressControl(/^Reading, 03:06, 672 stk/);
+    await fillFields({ "Casing pressure": "960" });
+    await pressControl("Save");
+
+    expect(getStoredLog(services).readings).toMatchObject([{ ...READING, casingPressure: 960 }]);
+  });
+
+  test("can be deleted", async () => {
+    const services = await renderApp(MONITOR_URL, LOGGED_KILL);
+
+    await pressControl(/^Reading, 03:06, 672 stk/);
+    await pressControl("Delete");
+    await pressControl("Delete");
+
+    expect(getStoredLog(services).readings).toEqual([]);
+  });
+});
+
+describe("when storage fails", () => {
+  test("a reading's form is kept, and a second Save stores one reading", async () => {
+    const services = await startKill();
+    services.store.failNextWrite();
+
+    await logReading({ "Casing pressure": "690" });
+    expect(getField("Casing pressure")).toHaveDisplayValue("690");
+    await pressControl("Save");
+
+    expect(getStoredLog(services).readings).toMatchObject([{ casingPressure: 690 }]);
+  });
+
+  test("a reading that is kept unsaved is stored by Save log", async () => {
+    const services = await startKill();
+    services.store.failAllWrites();
+    await logReading({ "Casing pressure": "690" });
+    await pressControl("Keep it unsaved");
+
+    services.store.allowWrites();
+    await pressControl("Save log");
+
+    expect(getStoredLog(services).readings).toMatchObject([{ casingPressure: 690 }]);
+  });
+
+  test("no pressure is shown after a restart that loses Pumps off", async () => {
+    const services = await startKill();
+    services.store.failAllWrites();
+    await pressControl("Pumps off");
+
+    await restartApp(services, MONITOR_URL);
+
+    expect(screen.getByText("Check the counter")).toBeOnTheScreen();
+    expect(getScheduledPressure()).toBeUndefined();
+  });
+
+  test("an unsaved edit of the sheet is stored before its log", async () => {
+    const services = await renderApp(`${SHEET_URL}/edit`, LOGGED_KILL.slice(0, 2));
+    services.store.failNextWrite();
+    await fillFields({ SIDPP: "600" });
+    await pressControl("Calculate");
+
+    await pressControl("Track kill");
+    await pressControl("Pumps on");
+
+    expect(services.store.writtenKeys).toEqual(["killsheets", "killlogs"]);
+    expect(services.store.readRecords("killsheets")).toMatchObject([{ sidpp: 600 }]);
+  });
+
+  test("Save stores an unsaved sheet with its log, and makes no new sheet", async () => {
+    const services = await renderApp("/wells/vertical/kick", [addPreparedWell("vertical")]);
+    services.store.failAllWrites();
+    await fillFields({ SIDPP: "520" });
+    await pressControl("Calculate");
+    await pressControl("Track kill");
+    await pressControl("Pumps on");
+    await pressControl("Back");
+
+    services.store.allowWrites();
+    await pressControl("Save");
+
+    expect(services.store.readRecords("killsheets")).toMatchObject([{ id: getStoredLog(services).id }]);
+  });
+
+  test("the monitor and its log work while saving is suspended", async () => {
+    const services = createSeededServices([addPreparedWell("vertical")]);
+    services.store.failNextRead("killlogs");
+    await launchApp(services, "/wells/vertical/kick");
+    await fillFields({ SIDPP: "520" });
+    await pressControl("Calculate");
+
+    await pressControl("Track kill");
+    await pressControl("Pumps on");
+    await runClock(services, 28);
+    await logReading({ "Casing pressure": "690" });
+
+    expect(getScheduledPressure()).toBe("890 psi");
+    expect(screen.getByLabelText("Last casing, 690 psi, At 840 strokes")).toBeOnTheScreen();
+    expect(services.store.writtenKeys).toEqual([]);
+  });
+});
+
+describe("a sheet with a log", () => {
+  test("is kept when it is edited, and the edit opens as a new sheet", async () => {
+    const { store } = await renderApp(SHEET_URL, LOGGED_KILL);
+    const [originalSheet] = store.readRecords("killsheets");
+
+    await pressControl("Edit");
+    await fillFields({ SIDPP: "600" });
+    await pressControl("Calculate");
+
+    expect(getFigureText("ICP")).toBe("1200 psi");
+    expect(store.readRecords("killsheets")).toEqual([originalSheet, expect.objectContaining({ sidpp: 600 })]);
+  });
+
+  test("is kept when it is recalculated, and the result opens as a new sheet", async () => {
+    const { store } = await renderApp(SHEET_URL, [...LOGGED_KILL, WELL_CHANGE]);
+    const [originalSheet] = store.readRecords("killsheets");
+
+    await pressControl("Recalculate");
+    await pressControl("Recalculate");
+
+    // 10 + 520 / (0.052 * 9000), rounded up
+    expect(getFigureText("Kill mud weight")).toBe("11.2 ppg");
+    expect(store.readRecords("killsheets")).toEqual([originalSheet, expect.anything()]);
+  });
+
+  test("keeps its schedule after the well changes", async () => {
+    await renderApp(MONITOR_URL, [...LOGGED_KILL, WELL_CHANGE]);
+
+    await setStrokes("840");
+
+    expect(getScheduledPressure()).toBe("890 psi");
+  });
+
+  test("is deleted before its log", async () => {
+    const { store } = await renderApp(SHEET_URL, LOGGED_KILL);
+
+    await pressControl("Delete kill sheet");
+    await pressControl("Delete");
+
+    expect(store.writtenKeys).toEqual(["killsheets", "killlogs"]);
+    expect(store.readRecords("killlogs")).toEqual([]);
+  });
+
+  test("loses its log when its well is deleted", async () => {
+    const { store } = await renderApp("/wells/vertical/edit", LOGGED_KILL);
+
+    await pressControl("Delete well");
+    await pressControl("Delete");
+
+    expect(store.readRecords("killlogs")).toEqual([]);
+  });
+});
+
+describe("the kill report", () => {
+  test("lists each reading beside its scheduled pressure", async () => {
+    const services = await renderApp(SHEET_URL, LOGGED_KILL);
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toContain("9 Jan 2027, 03:06 Reading Kill circulation 672 936 930 690 17.5");
+  });
+
+  test("prints a note as text", async () => {
+    const services = await renderApp(SHEET_URL, LOGGED_KILL);
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toContain("Choke &lt;b&gt;1/2&lt;/b&gt;");
+  });
+
+  test("notes a change to the well without becoming a draft", async () => {
+    const services = await renderApp(SHEET_URL, [...LOGGED_KILL, WELL_CHANGE]);
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toContain("keeps the figures that were used");
+    expect(getPrintedText(services)).not.toContain("DRAFT");
+  });
+});
+
+test("opening the monitor creates no log", async () => {
+  expect(getStoredLog(await openMonitor())).toBeUndefined();
+});
+
+test("Home does not lead back to a kill that has ended", async () => {
+  await startKill();
+  await pressControl("End");
+  await pressControl("End kill");
+
+  await navigateTo("/");
+
+  expect(screen.queryByText("Kill in progress")).toBeNull();
+});
+
+test("an ended kill can be resumed at its last count", async () => {
+  await runClock(await startKill(), 28);
+  await pressControl("End");
+  await pressControl("End kill");
+
+  await pressControl("Resume kill");
+  await pressControl("Pumps on");
+
+  expect(getScheduledPressure()).toBe("890 psi");
+});

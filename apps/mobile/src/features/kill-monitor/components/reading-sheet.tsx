@@ -1,0 +1,82 @@
+import { Button, useToast } from "@standpipe/ui";
+import { useState, type ReactElement } from "react";
+import type { FormValues } from "../../../components/form/field-definitions";
+import { FieldRow } from "../../../components/form/field-row";
+import { FormSheet } from "../../../components/form/form-sheet";
+import { useAppForm } from "../../../components/form/use-app-form";
+import { describeUnsavedLog } from "../../../presentation/storage-messages";
+import { formatClockTime } from "../../../presentation/time-formats";
+import type { KillReading } from "../../../storage/schemas/kill-log";
+import { createStageField, findReadingIssue, READING_FIELDS } from "../monitor-forms";
+import type { MonitorProps } from "../use-kill-monitor";
+import { useMonitorActions } from "../use-monitor-actions";
+
+interface ReadingSheetProps extends MonitorProps {
+  readonly reading: KillReading;
+  readonly isCorrection?: boolean;
+  /** Leaves the strokes blank, because the estimate may be wrong. */
+  readonly needsRigCounter?: boolean;
+  readonly onClose: () => void;
+}
+
+export function ReadingSheet({
+  monitor,
+  reading,
+  isCorrection = false,
+  needsRigCounter = false,
+  onClose,
+}: ReadingSheetProps): ReactElement {
+  const { saveReading, confirmReadingDeletion } = useMonitorActions(monitor);
+  const showToast = useToast();
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [fields] = useState(() => ({
+    stageName: createStageField(monitor.plan),
+    ...READING_FIELDS,
+  }));
+  const form = useAppForm({
+    fields,
+    unitSystem: monitor.sheet.snapshot.unitSystem,
+    initialValues: {
+      ...reading,
+      strokes: needsRigCounter ? undefined : reading.strokes,
+      pumpState: reading.isPumping ? "on" : "off",
+    },
+    findIssue: findReadingIssue,
+  });
+
+  async function handleSave({ pumpState, ...values }: FormValues<typeof fields>): Promise<boolean> {
+    const error = await saveReading({ ...reading, ...values, isPumping: pumpState === "on" });
+    // While saving is suspended, another attempt cannot succeed.
+    if (!error || error.code === "savingSuspended") return true;
+    showToast({ severity: "error", ...describeUnsavedLog(error) });
+    setHasWriteFailed(true);
+    return false;
+  }
+
+  async function handleContinue(values: FormValues<typeof fields>): Promise<boolean> {
+    await handleSave(values);
+    onClose();
+    return true;
+  }
+
+  return (
+    <FormSheet
+      title={isCorrection ? `Reading at ${formatClockTime(reading.timestamp)}` : "Log reading"}
+      form={form}
+      onSave={handleSave}
+      onDelete={isCorrection ? () => confirmReadingDeletion(reading.id) : undefined}
+      onClose={onClose}
+    >
+      <FieldRow form={form} names={["drillPipePressure", "casingPressure"]} hasAutoFocus={!isCorrection} />
+      <FieldRow form={form} names={["pitGain", "strokes"]} />
+      <FieldRow form={form} names={["note"]} />
+      <FieldRow form={form} names={["pumpState"]} />
+      {(isCorrection || needsRigCounter) && monitor.plan.stages.length > 1 && (
+        <FieldRow form={form} names={["stageName"]} />
+      )}
+      {hasWriteFailed && (
+        <Button label="Keep it unsaved" variant="secondary" onPress={() => form.submitValues(handleContinue)} />
+      )}
+    </FormSheet>
+  );
+}

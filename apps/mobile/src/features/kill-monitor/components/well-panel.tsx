@@ -1,0 +1,58 @@
+import { hasKillEnded, locateKillFluids } from "@standpipe/engine";
+import type { ReactElement } from "react";
+import { FigureTile } from "../../../components/figures/figure-tile";
+import { KillFluidPanel } from "../../../components/kill-fluid-panel";
+import { ValueTile } from "../../../components/value-tile";
+import { formatClockTime, formatDuration, formatTimer } from "../../../presentation/time-formats";
+import { selectMaaspFigure } from "../monitor-figures";
+import { describeInfluxPosition } from "../monitor-messages";
+import type { LiveMonitorProps } from "../use-kill-monitor";
+
+function LastCasingTile({ monitor, counter }: LiveMonitorProps): ReactElement {
+  const { formatQuantity } = monitor.formatter;
+  const reading = monitor.log.readings.filter(({ casingPressure }) => casingPressure !== undefined).at(-1);
+  if (reading?.casingPressure === undefined)
+    return <ValueTile label="Last casing" quantity={undefined} note="No reading yet" />;
+
+  const maasp = selectMaaspFigure(monitor, reading).value;
+  const isAboveMaasp = maasp !== undefined && reading.casingPressure > maasp;
+  const positionText =
+    reading.stageName === counter.stageName
+      ? `${formatQuantity(reading.strokes, "strokes").value} strokes`
+      : formatClockTime(reading.timestamp);
+  return (
+    <ValueTile
+      label="Last casing"
+      quantity={formatQuantity(reading.casingPressure, "pressure", "entered")}
+      color={isAboveMaasp ? "destructive" : "foreground"}
+      note={`${isAboveMaasp ? "Above MAASP at" : "At"} ${positionText}`}
+    />
+  );
+}
+
+interface WellPanelProps extends LiveMonitorProps {
+  readonly elapsedMinutes: number;
+}
+
+export function WellPanel({ elapsedMinutes, ...props }: WellPanelProps): ReactElement {
+  const { monitor, counter, progress } = props;
+  const { plan, log, sheet, forecastSamples } = monitor;
+  const fluids = locateKillFluids(plan, counter, forecastSamples);
+  const hasPumpingLeft = progress.remainingMinutes > 0 && !hasKillEnded(log.events);
+
+  return (
+    <KillFluidPanel
+      well={sheet.snapshot}
+      fluids={fluids}
+      note={forecastSamples ? undefined : "The influx is not drawn, because this sheet has no forecast."}
+    >
+      <FigureTile figure={selectMaaspFigure(monitor, counter)} note={describeInfluxPosition(sheet.snapshot, fluids)} />
+      <LastCasingTile {...props} />
+      <ValueTile
+        label="Elapsed"
+        quantity={{ value: formatTimer(elapsedMinutes), unit: "" }}
+        note={hasPumpingLeft ? `${formatDuration(progress.remainingMinutes)} to go` : undefined}
+      />
+    </KillFluidPanel>
+  );
+}

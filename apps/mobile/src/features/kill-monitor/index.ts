@@ -1,0 +1,1 @@
+export { ActiveKillList } from "./components/active-kill-list";

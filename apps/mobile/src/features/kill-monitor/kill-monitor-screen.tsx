@@ -1,0 +1,86 @@
+import { createKillPlan, hasKillEnded, KILL_METHODS, type KillPlan } from "@standpipe/engine";
+import { ListCard, ListRow, Screen, SegmentedControl } from "@standpipe/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import { useMemo, type ReactElement } from "react";
+import { IncompleteSheetState } from "../../components/incomplete-sheet-state";
+import { useRouteKillSheet } from "../../components/kill-sheet-scope";
+import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
+import { ScreenHeader } from "../../components/screen-header";
+import { describeMissingKillInputs } from "../../presentation/kill-sheet/missing-kill-inputs";
+import { createOptions, KILL_METHOD_LABELS } from "../../presentation/labels";
+import { ForecastLink } from "../forecast";
+import { LivePanel } from "./components/live-panel";
+import { LogCharts, LogList } from "./components/log-sections";
+import { MonitorFooter } from "./components/monitor-footer";
+import { useKillMonitor } from "./use-kill-monitor";
+import { useMonitorActions } from "./use-monitor-actions";
+import { useScreenAwake } from "./use-monitor-feedback";
+
+const TITLE = "Kill Monitor";
+const METHOD_OPTIONS = createOptions(KILL_METHOD_LABELS);
+
+interface PlannedKillScreenProps {
+  readonly plan: KillPlan;
+}
+
+function PlannedKillScreen({ plan }: PlannedKillScreenProps): ReactElement {
+  const { well, sheet, log } = useRouteKillSheet();
+  const monitor = useKillMonitor(plan);
+  const { confirmKillEnd } = useMonitorActions(monitor);
+  const hasEnded = hasKillEnded(monitor.log.events);
+  useScreenAwake(!hasEnded);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={TITLE}
+          subtitle={`${well.name} · ${KILL_METHOD_LABELS[plan.method]}`}
+          action={log && !hasEnded ? { label: "End", onPress: confirmKillEnd } : undefined}
+        />
+      }
+      footer={<MonitorFooter monitor={monitor} />}
+    >
+      <OutdatedSheetNotice />
+      {!log && (
+        <SegmentedControl
+          label="Kill method"
+          options={METHOD_OPTIONS}
+          value={plan.method}
+          onChange={(method) => router.setParams({ method })}
+        />
+      )}
+      <LivePanel monitor={monitor} />
+      <LogCharts monitor={monitor} />
+      <LogList monitor={monitor} />
+      <ListCard>
+        <ForecastLink sheetId={sheet.id} />
+        <ListRow
+          icon="file-document-outline"
+          title="Kill sheet"
+          description="All figures, the schedule and Print"
+          onPress={() => router.dismissTo(`/kill-sheets/${sheet.id}`)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}
+
+export function KillMonitorScreen(): ReactElement {
+  const { well, sheet, results, log } = useRouteKillSheet();
+  const parameters = useLocalSearchParams<{ method?: string }>();
+  // The first entry of the log fixes the method.
+  const method = log?.method ?? KILL_METHODS.find((name) => name === parameters.method) ?? "waitAndWeight";
+  const planResult = useMemo(() => createKillPlan(sheet.snapshot, sheet, results, method), [sheet, results, method]);
+  if (planResult.ok) return <PlannedKillScreen plan={planResult.value} />;
+
+  return (
+    <Screen header={<ScreenHeader title={TITLE} subtitle={well.name} />}>
+      <IncompleteSheetState
+        icon="gauge"
+        title="Not ready to track"
+        description={describeMissingKillInputs(planResult.errors)}
+      />
+    </Screen>
+  );
+}

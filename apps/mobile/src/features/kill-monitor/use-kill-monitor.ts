@@ -1,0 +1,51 @@
+import {
+  forecastCasingPressure,
+  type KillPlan,
+  type KillProgress,
+  type QuantityFormatter,
+  type StrokeCounter,
+} from "@standpipe/engine";
+import { useMemo } from "react";
+import { useRouteKillSheet } from "../../components/kill-sheet-scope";
+import type { LogChartSource } from "../../presentation/kill-log/log-charts";
+import { describeKillSteps, type KillStep, type KillStepName } from "../../presentation/kill-sheet/kill-steps";
+import { createSheetFigures, type SheetFigures } from "../../presentation/kill-sheet/sheet-figures";
+import { useDisplaySettings, useQuantityFormatter } from "../../state/settings";
+import type { KillSheet } from "../../storage/schemas/kill-sheet";
+
+/** What the monitor shows that does not change with the clock. Until the first entry, `log` is not stored. */
+export interface KillMonitor extends LogChartSource {
+  readonly sheet: KillSheet;
+  readonly figures: SheetFigures;
+  readonly steps: Readonly<Record<KillStepName, KillStep>>;
+  readonly formatter: QuantityFormatter;
+}
+
+export interface MonitorProps {
+  readonly monitor: KillMonitor;
+}
+
+export interface LiveMonitorProps extends MonitorProps {
+  readonly counter: StrokeCounter;
+  readonly progress: KillProgress;
+}
+
+export function useKillMonitor(plan: KillPlan): KillMonitor {
+  const { sheet, results, log } = useRouteKillSheet();
+  const display = useDisplaySettings();
+  const formatter = useQuantityFormatter(sheet.snapshot.unitSystem);
+  const { method } = plan;
+  const forecastResult = useMemo(() => forecastCasingPressure(sheet.snapshot, sheet, method), [sheet, method]);
+  const data = { well: sheet.snapshot, input: sheet, results };
+  const figures = createSheetFigures(data);
+
+  return {
+    sheet,
+    plan,
+    figures,
+    formatter,
+    steps: describeKillSteps(data, figures, display),
+    log: log ?? { id: sheet.id, wellId: sheet.wellId, method, events: [], readings: [] },
+    forecastSamples: forecastResult.ok ? forecastResult.value.forecastSamples : undefined,
+  };
+}
