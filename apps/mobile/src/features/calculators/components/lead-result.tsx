@@ -4,18 +4,25 @@ import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FigurePressable } from "../../../components/figures/figure-pressable";
 import { FigureValue } from "../../../components/figures/figure-value";
+import { formatFigure } from "../../../presentation/figures/figure-explanation";
 import { useCalculatorResults, type ControllerProps } from "../use-calculator-controller";
 
-/** In points at the default text size. A shorter window needs its height for the fields. */
-const LARGE_FIGURE_MINIMUM_WINDOW_HEIGHT = 700;
+/** In points at the default text size. A smaller phone needs the space for its fields. */
+const LARGE_FIGURE_MINIMUM_WINDOW_WIDTH = 360;
+/** The character count that fits that width. */
+const LARGE_FIGURE_MAXIMUM_LENGTH = 8;
 
 /** The screen's footer, which stays above the keyboard. It repeats the first warning, which can be out of view. */
 export function LeadResult({ controller }: ControllerProps): ReactElement {
   const { lead, notices } = useCalculatorResults(controller);
   const warning = notices?.find(({ severity }) => severity !== "info");
-  const { height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const isCompact = isKeyboardVisible || height / fontScale < LARGE_FIGURE_MINIMUM_WINDOW_HEIGHT;
+  const valueLength = formatFigure(lead, controller.form.units.display)?.value.length ?? 0;
+  const isCompact =
+    isKeyboardVisible ||
+    width / fontScale < LARGE_FIGURE_MINIMUM_WINDOW_WIDTH ||
+    valueLength > LARGE_FIGURE_MAXIMUM_LENGTH;
 
   return (
     <>
