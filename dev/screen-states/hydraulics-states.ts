@@ -8,6 +8,8 @@ const SUBSEA_VOLUMES = { path: "/wells/subsea/volumes", scenario: "sample-wells"
 export const HYDRAULICS_STATES: readonly ScreenState[] = [
   { name: "hydraulics", ...FILLED },
   { name: "hydraulics-pump-only", ...EMPTY },
+  { name: "hydraulics-string", ...FILLED, prepare: (page) => tapControl(page, "String", "radio") },
+  { name: "hydraulics-bit", ...FILLED, prepare: (page) => tapControl(page, "Bit", "radio") },
   { name: "hydraulics-subsea", ...FILLED, path: "/wells/subsea/hydraulics" },
   { name: "hydraulics-above-lot", ...FILLED, path: "/wells/horizontal/hydraulics" },
   { name: "hydraulics-incomplete", ...EMPTY, scenario: "geometry-issues" },

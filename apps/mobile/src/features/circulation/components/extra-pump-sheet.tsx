@@ -84,7 +84,7 @@ export function ExtraPumpSheet({ well, destination, pumpIndex, onClose }: ExtraP
             onChange={selectPump}
           />
         )}
-        <Button label="Add pump" icon="plus" variant="secondary" onPress={openNewPumpSheet} />
+        <Button label="Add pump" icon="plus" variant="link" onPress={openNewPumpSheet} />
         <FieldRow form={form} names={["spm"]} />
         <Caption>{description}. It counts in lag and hydraulics, and not in kill sheets.</Caption>
       </FormSheet>

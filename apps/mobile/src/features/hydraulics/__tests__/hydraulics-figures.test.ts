@@ -4,6 +4,7 @@ import { unwrapResult } from "../../../../../../packages/engine/test/assertions"
 import { convertWellToMetric } from "../../../../../../packages/engine/test/metric-conversion";
 import { expectFormulaToGiveFigure } from "../../../../test/formula-evaluation";
 import { createFigureFactory } from "../../../presentation/figures/figure";
+import { createHydrostaticFigure } from "../figures/downhole-figures";
 import { createHydraulicsFigures } from "../figures/hydraulics-figures";
 import { createIntervalLossFigure, createVelocityFigure } from "../figures/interval-figures";
 
@@ -28,16 +29,21 @@ describe.each(SAMPLES.flatMap(({ well }) => [well, convertWellToMetric(well)]))(
     test("every summary formula gives its figure", () => {
       const flowRateFigure = createFigureFactory(unitSystem).createInput("Flow rate", "flowRate", flowRate);
 
-      const { bit, atShoe, atBit, ...otherFigures } = createHydraulicsFigures(
+      const { bit, ...otherFigures } = createHydraulicsFigures(
         { ...well, ...STORED_INPUTS },
         hydraulics,
         flowRateFigure,
       );
 
-      [bit, atShoe, atBit, otherFigures]
+      [bit, otherFigures]
         .flatMap(Object.values)
         .filter((figure) => figure !== flowRateFigure)
         .forEach(expectFormulaToGiveFigure);
+    });
+
+    test("the hydrostatic formulas give their figures", () => {
+      expectFormulaToGiveFigure(createHydrostaticFigure("shoe", hydraulics.atShoe, well));
+      expectFormulaToGiveFigure(createHydrostaticFigure("bit", hydraulics.atBit, well));
     });
 
     test("every interval's formulas give its velocity and its loss", () => {

@@ -1,14 +1,13 @@
 import { calculateHydraulics, createSuccess, resolveLotEmw, type WellVolumes } from "@standpipe/engine";
-import { ListCard, Notice, Section } from "@standpipe/ui";
+import { Notice } from "@standpipe/ui";
 import type { PropsWithChildren, ReactElement } from "react";
-import { FigureRow } from "../../../components/figures/figure-row";
 import type { WellProps } from "../../../components/well-scope";
 import type { Figure } from "../../../presentation/figures/figure";
 import { useCollection } from "../../../state/app-store-context";
 import { createPumpFigures, createPumpLineup, usePumpRate, type PumpFigures } from "../../circulation";
-import { createHydraulicsFigures, type HydraulicsFigures } from "../figures/hydraulics-figures";
-import { DownholeCard } from "./downhole-card";
-import { FlowSection } from "./flow-section";
+import { createHydraulicsFigures } from "../figures/hydraulics-figures";
+import { DownholeCards } from "./downhole-cards";
+import { HydraulicsDetails } from "./hydraulics-details";
 import { StandpipeCard } from "./standpipe-card";
 
 interface HydraulicsResultsProps extends WellProps {
@@ -19,18 +18,6 @@ interface HydraulicsResultsProps extends WellProps {
 function resolveFlowRate({ flowRate, boosterFlowRate }: PumpFigures): Figure {
   if (!boosterFlowRate || boosterFlowRate.value !== undefined) return flowRate;
   return { ...flowRate, value: undefined, missingInputs: boosterFlowRate.missingInputs };
-}
-
-function BitSection({ flowArea, bit }: Pick<HydraulicsFigures, "flowArea" | "bit">): ReactElement {
-  return (
-    <Section title="Bit">
-      <ListCard>
-        {[flowArea, bit.pressureLoss, bit.jetVelocity, bit.power, bit.impactForce].map((figure) => (
-          <FigureRow key={figure.label} figure={figure} />
-        ))}
-      </ListCard>
-    </Section>
-  );
 }
 
 /** Everything that follows from the rate. Its children appear between the summary and the details. */
@@ -64,16 +51,13 @@ export function HydraulicsResults({
     );
   }
 
-  const { annularFlows, stringFlows, leakOff } = result.value;
   const figures = createHydraulicsFigures(well, result.value, flowRate);
   return (
     <>
       <StandpipeCard figures={figures} />
-      <DownholeCard well={well} figures={figures} leakOff={leakOff} />
+      <DownholeCards well={well} hydraulics={result.value} figures={figures} />
       {children}
-      {annularFlows.length > 0 && <FlowSection title="Annulus" well={well} flows={annularFlows} />}
-      {rheology && stringFlows.length > 0 && <FlowSection title="Inside the string" well={well} flows={stringFlows} />}
-      {nozzles && <BitSection flowArea={figures.flowArea} bit={figures.bit} />}
+      <HydraulicsDetails well={well} hydraulics={result.value} figures={figures} />
     </>
   );
 }

@@ -39,7 +39,7 @@ export function RheologySheet({ well, onClose }: InputSheetProps): ReactElement 
       <FieldRow form={form} names={["kind"]} />
       <FieldRow form={form} names={["plasticViscosity", "yieldPoint", "reading600", "reading300"]} />
       <FieldRow form={form} names={["reading3"]} />
-      <Caption>The 3 rpm reading is optional, but ECD is understated without it.</Caption>
+      <Caption>Without the 3 rpm reading, ECD is understated.</Caption>
     </FormSheet>
   );
 }

@@ -43,16 +43,16 @@ function LossBar({ figures }: StandpipeCardProps): ReactElement {
   const colors = useThemeColors();
   const parts = listLossParts(figures);
   return (
-    <View className="gap-1 px-4 pb-2">
-      <View aria-hidden className="h-4 flex-row gap-0.5 overflow-hidden rounded">
+    <View className="gap-1 pb-2">
+      <View aria-hidden className="mx-4 h-4 flex-row gap-0.5 overflow-hidden rounded">
         {parts.map(
           ({ label, figure: { value }, color }) =>
             value !== undefined && <View key={label} style={{ flexGrow: value, backgroundColor: colors[color] }} />,
         )}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-row flex-wrap">
         {parts.map(({ label, figure, swatchClass }) => (
-          <FigurePressable key={label} figure={figure} className="min-h-12 min-w-12 pt-1">
+          <FigurePressable key={label} figure={figure} className="min-h-12 w-1/2 px-4 pt-1">
             <LegendLabel label={label} swatchClass={swatchClass} />
             <FigureValue figure={figure} />
           </FigurePressable>
@@ -67,7 +67,7 @@ export function StandpipeCard({ figures }: StandpipeCardProps): ReactElement {
     <View className="rounded-card bg-card">
       <FigureTileRow>
         <FigureTile figure={figures.flowRate} />
-        <FigureTile figure={figures.standpipePressure} />
+        <FigureTile figure={figures.standpipePressure} shortLabel="Standpipe" />
       </FigureTileRow>
       {figures.standpipePressure.value !== undefined && <LossBar figures={figures} />}
     </View>

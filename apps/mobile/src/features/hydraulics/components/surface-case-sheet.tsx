@@ -45,7 +45,7 @@ export function SurfaceCaseSheet({ well, onClose }: InputSheetProps): ReactEleme
 
   return (
     <Sheet title="Surface lines" onClose={onClose}>
-      <Caption>Choose the case whose inside diameters are nearest to the rig’s.</Caption>
+      <Caption>Choose the nearest case by inside diameter.</Caption>
       <View role="radiogroup" aria-label="Surface lines" className="gap-2">
         {[...SURFACE_CASES, undefined].map(renderOption)}
       </View>

@@ -13,7 +13,7 @@ import {
   type Figure,
 } from "../../../presentation/figures/figure";
 import { createBitFigures, createFlowAreaFigure, type BitFigures } from "./bit-figures";
-import { createDownholeFigures, type DownholeFigures } from "./downhole-figures";
+import { createEcdFigure } from "./downhole-figures";
 import { convertTermToField, createFieldFormulaFigure, type FieldFlowTerms } from "./field-unit-figures";
 import { getFlowLabel } from "./interval-figures";
 
@@ -27,8 +27,8 @@ export interface HydraulicsFigures {
   readonly annularLoss: Figure;
   readonly flowArea: Figure;
   readonly bit: BitFigures;
-  readonly atShoe: DownholeFigures;
-  readonly atBit: DownholeFigures;
+  readonly ecdAtShoe: Figure;
+  readonly ecdAtBit: Figure;
 }
 
 function createSurfaceLossFigure(
@@ -80,7 +80,7 @@ export function createHydraulicsFigures(
       value: hydraulics.standpipePressure,
       formula: createSumFormula(surfaceCase ? [surfaceLoss, ...wellLosses] : wellLosses),
     }),
-    atShoe: createDownholeFigures("shoe", hydraulics.atShoe, mudWeight, missingInputs),
-    atBit: createDownholeFigures("bit", hydraulics.atBit, mudWeight, missingInputs),
+    ecdAtShoe: createEcdFigure("shoe", hydraulics.atShoe, mudWeight, missingInputs),
+    ecdAtBit: createEcdFigure("bit", hydraulics.atBit, mudWeight, missingInputs),
   };
 }

@@ -1,5 +1,5 @@
 import type { IntervalFlow } from "@standpipe/engine";
-import { Button, DataTable, Section, Sheet, type TableColumn, type TableRow } from "@standpipe/ui";
+import { Button, DataTable, Sheet, type TableColumn, type TableRow } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { FormulaSheet } from "../../../components/figures/formula-sheet";
@@ -53,26 +53,22 @@ function FlowTable({ well, flows }: FlowTableProps): ReactElement {
   );
 }
 
-interface FlowSectionProps extends FlowTableProps {
-  readonly title: string;
-}
-
 /** The velocity, flow regime and pressure loss of each interval, from the rig floor down. */
-export function FlowSection({ title, well, flows }: FlowSectionProps): ReactElement {
+export function TruncatedFlowTable({ well, flows }: FlowTableProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Section title={title}>
+    <>
       <FlowTable well={well} flows={flows.slice(0, MAXIMUM_INLINE_ROW_COUNT)} />
       {flows.length > MAXIMUM_INLINE_ROW_COUNT && (
         <Button label={`Show all ${flows.length} intervals`} variant="secondary" onPress={() => setIsSheetOpen(true)} />
       )}
       {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
+        <Sheet title="All intervals" onClose={() => setIsSheetOpen(false)}>
           <View className="-mx-4">
             <FlowTable well={well} flows={flows} />
           </View>
         </Sheet>
       )}
-    </Section>
+    </>
   );
 }
