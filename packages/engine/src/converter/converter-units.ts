@@ -55,9 +55,9 @@ export const CONVERTER_UNITS: Readonly<Record<ConverterCategory, readonly Conver
     "Pounds per cubic foot": divideUnits(UNITS.pound, CUBIC_FOOT, 0),
     "Pounds per barrel": divideUnits(UNITS.pound, UNITS.barrel, 0),
     "Gradient per foot": createGradientUnit("psi/ft", UNITS.psi, UNITS.foot),
-    "Gradient per 1000 ft": createGradientUnit("pptf", UNITS.psi, UNITS.foot, 1000),
+    "Gradient per 1000 feet": createGradientUnit("pptf", UNITS.psi, UNITS.foot, 1000),
     "Gradient per metre": createGradientUnit("kPa/m", UNITS.kilopascal, UNITS.metre),
-    "Gradient per 10 m": createGradientUnit("bar/10m", UNITS.bar, UNITS.metre, 10),
+    "Gradient per 10 metres": createGradientUnit("bar/10m", UNITS.bar, UNITS.metre, 10),
   }),
   pressure: listUnits(INPUT_RANGES.pressure, {
     "Pounds per square inch": UNITS.psi,

@@ -57,7 +57,7 @@ export function ConvertedValues({ conversion, value }: ConvertedValuesProps): Re
         </ListCard>
         {category === "density" && (
           <Caption className="px-1">
-            Gradients here use standard gravity. Kill sheets use 0.052 or 0.00981, which give up to 0.1% more.
+            Gradients here use standard gravity. Kill sheets use 0.052 or 0.00981, which give slightly more.
           </Caption>
         )}
       </Section>
