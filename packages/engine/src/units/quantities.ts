@@ -37,6 +37,7 @@ export function findUnitPresetName(units: QuantityUnits): UnitPresetName | undef
 
 export type Quantity =
   | BaseQuantity
+  | "smallVolume"
   | "capacity"
   | "pumpOutput"
   | "flowRate"
@@ -63,6 +64,8 @@ export type QuantityUnits = Readonly<Record<Quantity, Unit>>;
 
 /** Decimal places of a volume per length or per stroke. */
 const CAPACITY_DECIMALS = { barrel: 4, cubicMetre: 5, litre: 2 } as const;
+/** Decimal places of a volume that can be under 0.1 m³, such as the fill per stand. */
+const SMALL_VOLUME_DECIMALS = { barrel: 2, cubicMetre: 3, litre: 1 } as const;
 const GRADIENT_DECIMALS = { psi: 3, kilopascal: 2, bar: 4 } as const;
 const FLOW_RATE_UNITS = {
   barrel: UNITS.gallonPerMinute,
@@ -83,6 +86,7 @@ export function resolveUnits(selection: UnitSelection): QuantityUnits {
     volume,
     diameter: UNITS[selection.diameter],
     density: UNITS[selection.density],
+    smallVolume: { ...volume, decimals: SMALL_VOLUME_DECIMALS[selection.volume] },
     capacity: divideUnits(volume, length, CAPACITY_DECIMALS[selection.volume]),
     pumpOutput: divideUnits(volume, UNITS.stroke, CAPACITY_DECIMALS[selection.volume]),
     flowRate: FLOW_RATE_UNITS[selection.volume],

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { IconBadge } from "./icon-badge";
 import { Caption, Text, type TextColor } from "./text";
@@ -20,6 +20,15 @@ export interface ListRowProps {
 
 const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 px-4 py-2";
 
+/** Holds the longest word of a title, at the default text size. */
+const MINIMUM_TITLE_WIDTH = 108;
+
+/** The title's share of a wrapping row. A value that leaves it less moves to the next line. */
+export function RowTitleColumn({ children }: PropsWithChildren): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}>{children}</View>;
+}
+
 export function ListRow({
   title,
   titleColor,
@@ -33,8 +42,8 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconBadge name={icon} />}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View className="shrink grow basis-24">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <RowTitleColumn>
           <Text variant="rowTitle" color={titleColor}>
             {title}
           </Text>
@@ -46,7 +55,7 @@ export function ListRow({
             ) : (
               <Caption>{description}</Caption>
             ))}
-        </View>
+        </RowTitleColumn>
         {value !== undefined && <View className="max-w-full items-end">{value}</View>}
       </View>
     </>

@@ -1,4 +1,4 @@
-import { Caption, Text } from "@standpipe/ui";
+import { Caption, RowTitleColumn, Text } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FigurePressable, type FigureProps } from "./figure-pressable";
@@ -15,10 +15,10 @@ export function FigureRow({ figure, secondaryFigure, variant = "value", note }: 
   return (
     <FigurePressable figure={figure} secondaryFigure={secondaryFigure} className="min-h-12 justify-center px-4 py-2">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="shrink grow basis-24">
+        <RowTitleColumn>
           <Text variant="rowTitle">{figure.label}</Text>
           {hasValue ? note !== undefined && <Caption>{note}</Caption> : <FigureValue figure={figure} />}
-        </View>
+        </RowTitleColumn>
         {hasValue && (
           <View className="max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
             <FigureValue figure={figure} variant={variant} />

@@ -22,6 +22,8 @@ export interface AppForm<Fields extends FieldDefinitions> extends FieldFocus {
   readonly control: Control<FieldTexts>;
   /** A blank or invalid field gives undefined. */
   readonly parseTexts: (texts: Partial<FieldTexts>) => Partial<FormValues<Fields>>;
+  /** Returns each field's text as it is on screen. */
+  readonly getTexts: () => FieldTexts;
   readonly getValues: () => Partial<FormValues<Fields>>;
   /** Fills the named fields. An undefined value clears its field. */
   readonly setValues: (values: Partial<FormValues<Fields>>) => void;
@@ -85,6 +87,7 @@ export function useAppForm<const Fields extends FieldDefinitions>({
     handleFieldChange,
     // A required field that is still blank is reported on submit only.
     handleFieldBlur: () => void trigger(fieldNames.filter((name) => getValues(name) !== "")),
+    getTexts: () => getValues(),
     getValues: () => parseTexts(getValues()),
     setValues: (values) => {
       const newPrefills = createPrefills(fields, values as UntypedValues, units);
