@@ -1,11 +1,11 @@
 import { updateWell } from "@standpipe/mobile/src/state/wells";
 import { addSampleKillLog } from "./sample-kill-log";
-import { addSampleKillSheet, addSampleWells } from "./sample-records";
+import { addSampleKillSheet, addSampleWells, backdateUpdate } from "./sample-records";
 import type { Scenario } from "./scenario";
 
 const KILL_IN_PROGRESS = [
   addSampleWells(),
-  addSampleKillSheet("vertical"),
+  backdateUpdate(1, addSampleKillSheet("vertical")),
   addSampleKillLog("vertical", "waitAndWeight", { stageName: "killCirculation", strokes: 840 }, [
     { strokes: 30, drillPipePressure: 1130, casingPressure: 725, pitGain: 15, note: "At kill rate, ICP agrees" },
     { strokes: 336, drillPipePressure: 1040, casingPressure: 675, pitGain: 16 },

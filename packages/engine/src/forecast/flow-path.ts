@@ -4,7 +4,7 @@ import type { KillPath } from "../kill-sheet";
 import type { WellModel } from "../well-model";
 
 /** A part of the flow path. Both curves are functions of the volume from its inlet, and have the same `x` values. */
-export interface Conduit {
+interface Conduit {
   readonly volume: number;
   readonly mdCurve: Curve;
   readonly tvdCurve: Curve;

@@ -9,7 +9,7 @@ import { roundToStep } from "../units";
 export const KILL_STAGE_NAMES = ["firstCirculation", "surfaceLine", "killCirculation", "riser"] as const;
 export type KillStageName = (typeof KILL_STAGE_NAMES)[number];
 
-export type KillPhase =
+type KillPhase =
   | "circulateInflux"
   | "checkShutIn"
   | "fillSurfaceLine"

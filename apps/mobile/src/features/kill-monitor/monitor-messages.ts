@@ -62,7 +62,7 @@ export function describeMonitorStatus({ monitor: { log, steps }, counter, progre
 
   const isWaitingToPump = !progress.isStageComplete && progress.stage.name !== "riser";
   const detail = isWaitingToPump
-    ? `When you start the pump, ${uncapitalizeLabel(steps.startPump.detail)} Then tap Pumps on.`
+    ? `To circulate, ${uncapitalizeLabel(steps.startPump.detail)} Then tap Pumps on.`
     : steps[progress.step.phase].detail;
   return { icon: "pause-circle-outline", title, detail };
 }

@@ -32,7 +32,9 @@ import {
 } from "./report-blocks";
 import type { Report } from "./report-document";
 
-const CHART_SIZE = { width: 345, height: 180 } as const;
+const CHART_SIZE = { width: 345, height: 200 } as const;
+/** Less than the note's true share of the page's width, which allows for text in capitals. */
+const NOTE_WIDTH_FRACTION = 0.6;
 
 const LEGEND_TEXT =
   "Dots are circulating readings. A solid line is the schedule, and a dashed line an estimate for a gas kick. " +
@@ -59,7 +61,14 @@ function formatScheduledPressure(plan: KillPlan, reading: KillReading, { formatQ
   return `${step.phase === "holdCasingPressure" ? "casing " : ""}${formatQuantity(scheduledPressure, "pressure").value}`;
 }
 
-function createEntryRow(plan: KillPlan, entry: LogEntry, formatter: QuantityFormatter): ReportBlock {
+function createNoteRow(note: string): ReportBlock {
+  return {
+    html: createHtml`<tr><td></td><td class="text" colspan="7" style="overflow-wrap: anywhere">Note: ${note}</td></tr>`,
+    height: estimateRowHeight(note, NOTE_WIDTH_FRACTION),
+  };
+}
+
+function createEntryRows(plan: KillPlan, entry: LogEntry, formatter: QuantityFormatter): ReportBlock[] {
   const { timestamp, label, stageName, strokes, reading } = entry;
   const cells = [
     formatter.formatQuantity(strokes, "strokes").value,
@@ -69,14 +78,12 @@ function createEntryRow(plan: KillPlan, entry: LogEntry, formatter: QuantityForm
       return value === undefined ? "" : formatter.formatQuantity(value, READING_VALUES[name].quantity, "entered").value;
     }),
   ];
-  const row = createHtml`<tr><td>${formatDateTime(timestamp)}</td><td class="text">${label}</td>
-    <td class="text">${getStageLabel(plan, stageName)}</td>${cells.map((cell) => createHtml`<td>${cell}</td>`)}</tr>`;
-  if (reading?.note === undefined) return { html: row, height: estimateRowHeight("") };
-
-  return {
-    html: createHtml`${row}<tr><td></td><td class="text" colspan="7" style="overflow-wrap: anywhere">Note: ${reading.note}</td></tr>`,
-    height: estimateRowHeight("") + estimateRowHeight(reading.note, 0.6),
+  const entryRow = {
+    html: createHtml`<tr style="white-space: nowrap"><td>${formatDateTime(timestamp)}</td><td class="text">${label}</td>
+      <td class="text">${getStageLabel(plan, stageName)}</td>${cells.map((cell) => createHtml`<td>${cell}</td>`)}</tr>`,
+    height: estimateRowHeight(""),
   };
+  return reading?.note === undefined ? [entryRow] : [entryRow, createNoteRow(reading.note)];
 }
 
 function createLogBlocks({ plan, log }: LogChartSource, formatter: QuantityFormatter): ReportBlock[] {
@@ -86,7 +93,7 @@ function createLogBlocks({ plan, log }: LogChartSource, formatter: QuantityForma
   return createRowBlocks(
     `Kill log, ${KILL_METHOD_LABELS[log.method]} method`,
     { html: header, height: estimateRowHeight("") },
-    listLogEntries(log).map((entry) => createEntryRow(plan, entry, formatter)),
+    listLogEntries(log).flatMap((entry) => createEntryRows(plan, entry, formatter)),
   );
 }
 

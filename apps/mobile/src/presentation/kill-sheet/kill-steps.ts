@@ -72,7 +72,7 @@ export function describeKillSteps(
     weightUp: { title: "Weight up", detail: `Raise the active mud to kill weight${formatAside(pressures.kmw)}.` },
     startPump: {
       title: "Start the pump",
-      detail: `Bring it up to kill rate${formatAside(inputs.scrSpm)}, ${startControl}.`,
+      detail: `Bring the pump up to kill rate${formatAside(inputs.scrSpm)}, ${startControl}.`,
     },
     checkIcp: {
       title: "Check ICP",

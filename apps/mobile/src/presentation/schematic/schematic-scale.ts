@@ -8,7 +8,7 @@ import {
   type WellModel,
 } from "@standpipe/engine";
 
-export interface SchematicRect {
+interface SchematicRect {
   readonly kind: "rect";
   readonly x: number;
   readonly y: number;

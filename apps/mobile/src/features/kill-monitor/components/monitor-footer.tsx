@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { CrossCheckNotice } from "../../../components/cross-check-notice";
 import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
+import { useHasFooterIcons } from "../../../components/use-has-footer-icons";
 import { createKillReport, PrintButton } from "../../print";
 import type { MonitorProps } from "../use-kill-monitor";
 import { useMonitorActions, type BlankReading } from "../use-monitor-actions";
@@ -13,18 +14,20 @@ function ActiveKillButtons({ monitor }: MonitorProps): ReactElement {
   const { logAction, createBlankReading } = useMonitorActions(monitor);
   const [blankReading, setBlankReading] = useState<BlankReading>();
   const isPumping = monitor.log.events.at(-1)?.isPumping ?? false;
+  const pumpIcon = isPumping ? "pause" : "play";
+  const hasIcons = useHasFooterIcons();
   return (
     <>
       <Button
         label={isPumping ? "Pumps off" : "Pumps on"}
-        icon={isPumping ? "pause" : "play"}
+        icon={hasIcons ? pumpIcon : undefined}
         variant={isPumping ? "secondary" : "primary"}
         className="grow"
         onPress={() => logAction({ kind: isPumping ? "pumpsOff" : "pumpsOn" })}
       />
       <Button
         label="Log reading"
-        icon="plus"
+        icon={hasIcons ? "plus" : undefined}
         variant={isPumping ? "primary" : "secondary"}
         className="grow"
         onPress={() => setBlankReading(createBlankReading())}

@@ -5,8 +5,9 @@ import { createScheduledPressureFigure } from "../monitor-figures";
 import { describeNextStep } from "../monitor-messages";
 import type { LiveMonitorProps } from "../use-kill-monitor";
 
-/** The width of a digit of the largest figure. The unit takes about as much as one. */
+/** Widths in the largest figure size, which is used only where it fits on one line. */
 const DISPLAY_DIGIT_WIDTH = 55;
+const DISPLAY_UNIT_WIDTH = 40;
 
 interface PressureCardProps extends LiveMonitorProps {
   readonly pressure: number;
@@ -33,7 +34,7 @@ export function PressureCard({ pressure, ...props }: PressureCardProps): ReactEl
       <ValueText
         value={value}
         unit={unit}
-        variant={(value.length + 1) * DISPLAY_DIGIT_WIDTH <= width ? "displayFigure" : "leadFigure"}
+        variant={value.length * DISPLAY_DIGIT_WIDTH + DISPLAY_UNIT_WIDTH <= width ? "displayFigure" : "leadFigure"}
         color={isCasingPressure ? "warning" : "foreground"}
       />
       <Text variant="table" className="text-center">

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CrossCheckNotice } from "../../../components/cross-check-notice";
 import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
+import { useHasFooterIcons } from "../../../components/use-has-footer-icons";
 import { useKillSheetActions } from "../../../state/use-kill-sheet-actions";
 import { createKillReport, createKillSheetReport, PrintButton } from "../../print";
 
@@ -22,12 +23,15 @@ export function ResultFooter({ method }: ResultFooterProps): ReactElement {
   const routeSheet = useRouteKillSheet();
   const { sheet, log } = routeSheet;
   const { saveSheet } = useKillSheetActions();
+  const { icon: saveIcon, ...saveButton } = SAVE_BUTTONS[routeSheet.saveStatus];
+  const hasIcons = useHasFooterIcons();
   return (
     <>
       <CrossCheckNotice />
       <View className="flex-row flex-wrap gap-2">
         <Button
-          {...SAVE_BUTTONS[routeSheet.saveStatus]}
+          {...saveButton}
+          icon={hasIcons ? saveIcon : undefined}
           variant="secondary"
           className="grow"
           onPress={() => saveSheet(sheet.id)}
