@@ -35,6 +35,8 @@ export interface QuantityFormatter {
 
 /** A value counts as typed in the display unit if it terminates within this many places after the unit's own. */
 const EXTRA_ENTERED_DECIMALS = { sameUnit: 4, converted: 2 } as const;
+/** With more places, a calculated capacity or pump output would pass as a typed one. */
+const MAXIMUM_ENTERED_DECIMALS = 7;
 /** The error that a small difference of large depths can have. */
 const ABSOLUTE_FLOATING_POINT_ERROR = 1e-10;
 /** 0.1 ppg is too coarse for a converted density: 1260 kg/m³ is 10.52 ppg. */
@@ -73,7 +75,10 @@ export function createQuantityFormatter(unitSystem: UnitSystem, display: Display
     const isConverted = unit.siFactor !== recordUnits[quantity].siFactor;
     const exactDecimals = findExactDecimals(
       displayValue,
-      unit.decimals + EXTRA_ENTERED_DECIMALS[isConverted ? "converted" : "sameUnit"],
+      Math.min(
+        unit.decimals + EXTRA_ENTERED_DECIMALS[isConverted ? "converted" : "sameUnit"],
+        MAXIMUM_ENTERED_DECIMALS,
+      ),
     );
     if (exactDecimals === undefined) {
       return unit === UNITS.poundPerGallon ? Math.max(resultDecimals, CONVERTED_PPG_DECIMALS) : resultDecimals;
