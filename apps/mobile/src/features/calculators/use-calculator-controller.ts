@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import type { FieldDefinitions } from "../../components/form/field-definitions";
-import { createPrefills, isFieldActive, type FieldTexts } from "../../components/form/field-parsing";
+import { createPrefills, isFieldActive } from "../../components/form/field-parsing";
 import { useAppForm, type AppForm } from "../../components/form/use-app-form";
 import { useServices } from "../../services/services";
 import { useAppStore } from "../../state/app-store-context";
@@ -18,8 +18,8 @@ interface CalculatorController {
   readonly form: AppForm<FieldDefinitions>;
   /** The picked well's values, in the form's unit system. */
   readonly wellValues: CalculatorValues;
-  /** Replaces the previous well's values, or clears them without `record`. Whatever was typed in `texts` stays. */
-  readonly selectWell: (record: WellRecord | undefined, texts: Partial<FieldTexts>) => void;
+  /** Replaces the previous well's values, or clears them without `record`. Whatever was typed stays. */
+  readonly selectWell: (record: WellRecord | undefined) => void;
   /** Replaces typed values with the picked well's. */
   readonly restoreWellValues: () => void;
 }
@@ -51,10 +51,11 @@ export function useCalculatorController(calculator: Calculator): CalculatorContr
     setFilledValues(values);
   }
 
-  function selectWell(record: WellRecord | undefined, texts: Partial<FieldTexts>): void {
+  function selectWell(record: WellRecord | undefined): void {
     const { records } = appStore.getState();
     const newWellData = record && createWellData(assembleWell(record, records), records.pumps, getTimestamp());
     const newValues = getWellFormValues(calculator, newWellData, unitSystem);
+    const texts = form.getTexts();
     const prefills = createPrefills(fields, filledValues, formUnits);
     const replaceableNames = Object.keys({ ...filledValues, ...newValues }).filter(
       (name) => !texts[name]?.trim() || texts[name] === prefills[name]?.text,

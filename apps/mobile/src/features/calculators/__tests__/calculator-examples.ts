@@ -47,14 +47,14 @@ export const CALCULATOR_EXAMPLES = {
   volumetric: {
     id: "volumetric",
     values: STEPS,
-    // 100 * 0.0459 / 0.52 = 8.83; 4.2 * 0.052 * 6500 = 1419.6
-    expected: { "Mud to bleed per step": "8.8 bbl", MAASP: "1419 psi", "Casing pressure, step 2": "1020 psi" },
+    // 100 * 0.0459 / 0.52 = 8.827; 4.2 * 0.052 * 6500 = 1419.6
+    expected: { "Mud to bleed per step": "8.82 bbl", MAASP: "1419 psi", "Casing pressure, step 2": "1020 psi" },
   },
   "lubricate and bleed": {
     id: "lubricate-and-bleed",
     values: { ...STEPS, pumpedMudWeight: 11 },
-    // 100 * 0.0459 / 0.572 = 8.02
-    expected: { "Mud to pump per step": "8.1 bbl", MAASP: "1419 psi", "Casing pressure, step 2": "620 psi" },
+    // 100 * 0.0459 / 0.572 = 8.024
+    expected: { "Mud to pump per step": "8.03 bbl", MAASP: "1419 psi", "Casing pressure, step 2": "620 psi" },
   },
   "gas migration": {
     id: "gas-migration",
@@ -139,8 +139,8 @@ export const CALCULATOR_EXAMPLES = {
     },
     // 0.52 * 5 / 0.07 = 37.1; 0.52 * 15 / 0.05 = 156
     expected: {
-      "Fill per stand, dry": "1.0 bbl",
-      "Fill per stand, wet": "3.0 bbl",
+      "Fill per stand, dry": "1.00 bbl",
+      "Fill per stand, wet": "3.00 bbl",
       "Pressure lost, dry": "38 psi",
       "Pressure lost, wet": "156 psi",
     },

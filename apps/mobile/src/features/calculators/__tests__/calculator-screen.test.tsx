@@ -178,7 +178,7 @@ describe("with a well", () => {
     await selectWell("Redbank 14");
     await fillFields({ SICP: "720" });
 
-    await pressControl("Step 6, MAASP reached, Total bled 52.9 bbl, Hold at 1420 psi");
+    await pressControl("Step 6, MAASP reached, Total bled 52.96 bbl, Hold at 1420 psi");
 
     expect(screen.getByText("= 720 + 100 + 6 × 100")).toBeOnTheScreen();
   });

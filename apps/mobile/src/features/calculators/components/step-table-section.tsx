@@ -23,7 +23,7 @@ export function StepTableSection({ instruction, volumeTitle, pressureTitle, rows
         hasWideFirstColumn
         columns={[
           { title: "Step" },
-          { title: volumeTitle, unit: display.units.volume.symbol },
+          { title: volumeTitle, unit: display.units.smallVolume.symbol },
           { title: pressureTitle, unit: display.units.pressure.symbol, emphasis: "leading" },
         ]}
         rows={tableRows}

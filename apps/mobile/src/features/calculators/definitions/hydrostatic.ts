@@ -51,13 +51,8 @@ type Context = CalculatorContext<typeof FIELDS>;
 
 const EMW_FIGURE = { label: "Equivalent mud weight", quantity: "density" } as const;
 
-function createMudWeightResults({
-  values,
-  inputs,
-  unitSystem,
-  hydrostaticFactor,
-  createResult,
-}: Context): CalculatorResults {
+function createMudWeightResults(context: Context): CalculatorResults {
+  const { values, inputs, unitSystem, hydrostaticFactor, createResult } = context;
   const { mudWeight, surfacePressure, tvd } = values;
   const emw = createResult({
     ...EMW_FIGURE,
@@ -86,13 +81,9 @@ function createPressureResults({
   return { lead: emw, sections: [{ title: "Equivalents", rows: [calculateGradientFigure("Pressure gradient", emw)] }] };
 }
 
-function createGradientResults({
-  values: { gradient },
-  inputs,
-  unitSystem,
-  hydrostaticFactor,
-  createResult,
-}: Context): CalculatorResults {
+function createGradientResults(context: Context): CalculatorResults {
+  const { values, inputs, unitSystem, hydrostaticFactor, createResult } = context;
+  const { gradient } = values;
   const emw = createResult({
     ...EMW_FIGURE,
     value: calculateIfComplete(calculateGradientDensity, { gradient, unitSystem }),

@@ -109,7 +109,7 @@ export function createStepResults(context: StepContext, method: StepMethod): Cal
   const stepVolumeInput = { pressureStep, mudWeight: stepMudWeight.value, annularCapacity: capacity.value, unitSystem };
   const stepVolume = createResult({
     label: method.stepVolumeLabel,
-    quantity: "volume",
+    quantity: "smallVolume",
     rounding,
     value: calculateIfComplete(calculateVolumetricStepVolume, stepVolumeInput),
     formula: createFormula`${inputs.pressureStep} × ${capacity} ÷ (${hydrostaticFactor} × ${stepMudWeight})`,
@@ -130,7 +130,7 @@ export function createStepResults(context: StepContext, method: StepMethod): Cal
       }),
       totalVolume: createResult({
         label: volumeTitle,
-        quantity: "volume",
+        quantity: "smallVolume",
         rounding,
         value: totalVolume,
         formula: formulas.totalVolume,

@@ -39,13 +39,13 @@ function createTripFigures(
   const pulledLength = calculateIfComplete(calculatePulledLength, { standCount, standLength });
   const standFill = createResult({
     label: `Fill per stand, ${condition}`,
-    quantity: "volume",
+    quantity: "smallVolume",
     value: calculateIfComplete(calculateTripFill, { pulledLength: standLength, displacementPerLength }),
     formula: createFormula`${inputs.standLength} × ${displacement}`,
   });
   const totalFill = createResult({
     label: `Total fill, ${condition}`,
-    quantity: "volume",
+    quantity: "smallVolume",
     value: calculateIfComplete(calculateTripFill, { pulledLength, displacementPerLength }),
     formula: createFormula`${inputs.standCount} × ${inputs.standLength} × ${displacement}`,
   });
