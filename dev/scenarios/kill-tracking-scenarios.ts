@@ -27,7 +27,7 @@ export const KILL_TRACKING_SCENARIOS = {
   "difficult-kicks": {
     updates: [
       addSampleWells(),
-      addSampleKillSheet("vertical", { sicp: 1150, pitGain: 65, lotEmw: 13.7, surfaceLineVolume: 12 }),
+      addSampleKillSheet("vertical", { sicp: 1150, pitGain: 65, lotEmw: 13.5, surfaceLineVolume: 12 }),
       addSampleKillSheet("horizontal", { sicp: 900 }),
       addSampleKillSheet("subsea", { chokeLineId: undefined, chokeLineLength: undefined }),
     ],

@@ -8,11 +8,6 @@ export function saveKillLog(log: KillLog): RecordUpdate {
   return ({ killLogs }) => ({ killLogs: upsertRecord(killLogs, log) });
 }
 
-/** Changes nothing, and so saves a write, if no log matches. */
-export function deleteKillLogs(isMatch: (log: KillLog) => boolean): RecordUpdate {
-  return ({ killLogs }) => (killLogs.some(isMatch) ? { killLogs: killLogs.filter((log) => !isMatch(log)) } : {});
-}
-
 /** Returns the sheet's log, with any changes that are not saved yet. */
 export function findKillLog({ records, unsavedKillLogs }: AppState, sheetId: string | undefined): KillLog | undefined {
   return (

@@ -10,9 +10,8 @@ import { useMemo } from "react";
 import { storedResultsSchema, type KillSheet } from "../storage/schemas/kill-sheet";
 import type { Pump } from "../storage/schemas/pump";
 import { useAppState, useCollection } from "./app-store-context";
-import { deleteKillLogs } from "./kill-logs";
 import { findPump, getPumpOutput } from "./pumps";
-import { combineUpdates, upsertRecord, type RecordUpdate } from "./record-update";
+import { upsertRecord, type RecordUpdate } from "./record-update";
 import { extractWellModel, type Well } from "./well-assembly";
 import { hasShoeMoved } from "./wells";
 
@@ -80,10 +79,10 @@ export function saveKillSheet(sheet: KillSheet): RecordUpdate {
 
 /** The sheet is written first: a log without a sheet is never shown. */
 export function deleteKillSheet(sheetId: string): RecordUpdate {
-  return combineUpdates(
-    ({ killSheets }) => ({ killSheets: killSheets.filter(({ id }) => id !== sheetId) }),
-    deleteKillLogs(({ id }) => id === sheetId),
-  );
+  return ({ killSheets, killLogs }) => ({
+    killSheets: killSheets.filter(({ id }) => id !== sheetId),
+    killLogs: killLogs.filter(({ id }) => id !== sheetId),
+  });
 }
 
 /** Returns the stored sheets and the unsaved ones. An unsaved edit replaces its stored sheet. */

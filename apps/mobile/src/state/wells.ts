@@ -2,7 +2,6 @@ import { isSameDepth } from "@standpipe/engine";
 import { useMemo } from "react";
 import type { WellRecord } from "../storage/schemas/well";
 import { useAppState, useCollection } from "./app-store-context";
-import { deleteKillLogs } from "./kill-logs";
 import type { RecordUpdate, UpdateContext } from "./record-update";
 import { assembleWell, disassembleWell, extractWellModel, type Well } from "./well-assembly";
 
@@ -50,12 +49,12 @@ export function deleteWell(wellId: string): RecordUpdate {
     return children.filter((child) => child.wellId !== wellId);
   }
 
-  return (records, context) => ({
+  return (records) => ({
     wells: records.wells.filter(({ id }) => id !== wellId),
     holeSections: removeChildren(records.holeSections),
     stringComponents: removeChildren(records.stringComponents),
     killSheets: removeChildren(records.killSheets),
-    ...deleteKillLogs((log) => log.wellId === wellId)(records, context),
+    killLogs: removeChildren(records.killLogs),
   });
 }
 

@@ -2,7 +2,7 @@ import { isDeeper } from "../geometry";
 import { calculateHydrostaticPressure } from "../hydrostatics";
 import { SIGNIFICANT_PRESSURE_DIFFERENCE, type InfluxType, type KillMethod, type KillSheetInput } from "../kill-sheet";
 import { createFailure, createSuccess, type Result } from "../result";
-import { convertQuantity } from "../units";
+import { convertQuantity, type UnitSystem } from "../units";
 import type { WellModel } from "../well-model";
 import { createForecastModel, type ForecastModel, type ForecastModelError } from "./forecast-model";
 import { calculateForecastSample, type ForecastSample } from "./forecast-sample";
@@ -18,6 +18,8 @@ interface OpenChokeWarning {
   readonly peakExcessPressure: number;
 }
 
+export type ShoeOutcome = "belowLeakOff" | "nearLeakOff" | "reachesLeakOff";
+
 /** Values are unrounded, and in the well's unit system. */
 export interface CasingPressureForecast {
   /** In ascending order of strokes, from shut-in until kill mud is at surface. */
@@ -31,6 +33,7 @@ export interface CasingPressureForecast {
   readonly leakOffPressure?: number;
   /** `leakOffPressure` less `peakShoePressure`. */
   readonly shoeMargin?: number;
+  readonly shoeOutcome?: ShoeOutcome;
   /** 0 on a surface well. */
   readonly chokeLineFriction: number;
   readonly initialGasGradient: number;
@@ -42,6 +45,9 @@ export interface CasingPressureForecast {
 /** A smaller excess pressure is below a gauge's resolution. */
 const MINIMUM_EXCESS_PRESSURE_PSI = 1;
 
+/** Covers the 50 psi by which the model may start below SICP, and as much again for choke error. */
+const NEAR_LEAK_OFF_MARGIN: Readonly<Record<UnitSystem, number>> = { field: 100, metric: 700 };
+
 /** Returns the first sample with the largest value of `name`. */
 export function findPeakSample(samples: readonly ForecastSample[], name: keyof ForecastSample): ForecastSample {
   return samples.reduce((peak, sample) => (sample[name] > peak[name] ? sample : peak));
@@ -49,6 +55,11 @@ export function findPeakSample(samples: readonly ForecastSample[], name: keyof F
 
 function findGasArrivalStrokes(samples: readonly ForecastSample[], md: number): number {
   return samples.find(({ gasTopMd }) => !isDeeper(gasTopMd, md))?.strokes ?? 0;
+}
+
+function assessShoeMargin(shoeMargin: number, unitSystem: UnitSystem): ShoeOutcome {
+  if (shoeMargin <= 0) return "reachesLeakOff";
+  return shoeMargin < NEAR_LEAK_OFF_MARGIN[unitSystem] ? "nearLeakOff" : "belowLeakOff";
 }
 
 function findOpenChokeWarning(
@@ -84,6 +95,7 @@ export function forecastCasingPressure(
   const peakShoePressure = findPeakSample(samples, "shoePressure").shoePressure;
   const leakOffPressure =
     lotEmw === undefined ? undefined : calculateHydrostaticPressure({ density: lotEmw, tvd: shoeTvd, unitSystem });
+  const shoeMargin = leakOffPressure === undefined ? undefined : leakOffPressure - peakShoePressure;
   return createSuccess({
     forecastSamples: samples,
     peakCasingPressure: findPeakSample(samples, "casingPressure").casingPressure,
@@ -92,7 +104,8 @@ export function forecastCasingPressure(
     gasAtShoeStrokes: findGasArrivalStrokes(samples, well.shoeMd),
     gasAtSurfaceStrokes: findGasArrivalStrokes(samples, 0),
     leakOffPressure,
-    shoeMargin: leakOffPressure === undefined ? undefined : leakOffPressure - peakShoePressure,
+    shoeMargin,
+    shoeOutcome: shoeMargin === undefined ? undefined : assessShoeMargin(shoeMargin, unitSystem),
     chokeLineFriction: model.chokeLineFriction,
     initialGasGradient: model.initialGasGradient,
     influxType: model.influxType,

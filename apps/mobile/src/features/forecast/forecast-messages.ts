@@ -1,4 +1,10 @@
-import { KILL_METHODS, type ForecastError, type KillMethod, type QuantityFormatter } from "@standpipe/engine";
+import {
+  KILL_METHODS,
+  type ForecastError,
+  type KillMethod,
+  type QuantityFormatter,
+  type ShoeOutcome,
+} from "@standpipe/engine";
 import type { Message, Severity } from "@standpipe/ui";
 import { INFLUX_TYPE_LABELS } from "../../presentation/kill-sheet/influx-figures";
 import { describeMissingKillInputs } from "../../presentation/kill-sheet/missing-kill-inputs";
@@ -40,22 +46,36 @@ export function describeShoeMargin(
     : `${formatText(-shoeMargin, "pressure", "up")} above leak-off`;
 }
 
+/** Returns "" if no method has the outcome. */
+function formatMethodsWithOutcome(forecasts: MethodForecasts, outcome: ShoeOutcome): string {
+  const methods = KILL_METHODS.filter((method) => forecasts[method].shoeOutcome === outcome);
+  return formatList(methods.map((method) => METHOD_PHRASES[method]));
+}
+
 function describeShoeOutcome(forecasts: MethodForecasts): ForecastNotice {
-  if (forecasts.drillers.shoeMargin === undefined)
+  if (forecasts.drillers.shoeOutcome === undefined)
     return {
       severity: "warning",
       title: "The shoe cannot be checked",
       detail: "It needs the LOT/FIT on the kill sheet.",
     };
 
-  const failingMethods = KILL_METHODS.filter((method) => (forecasts[method].shoeMargin ?? 0) <= 0);
-  if (failingMethods.length === 0)
-    return { severity: "success", title: "The shoe is forecast to stay below leak-off with both methods" };
-  return {
-    severity: "error",
-    title: "The shoe may break down",
-    detail: `Shoe pressure reaches leak-off with ${formatList(failingMethods.map((method) => METHOD_PHRASES[method]))}.`,
-  };
+  const failingMethods = formatMethodsWithOutcome(forecasts, "reachesLeakOff");
+  if (failingMethods)
+    return {
+      severity: "error",
+      title: "The shoe may break down",
+      detail: `Shoe pressure reaches leak-off with ${failingMethods}.`,
+    };
+
+  const marginalMethods = formatMethodsWithOutcome(forecasts, "nearLeakOff");
+  if (marginalMethods)
+    return {
+      severity: "warning",
+      title: "The shoe has little margin",
+      detail: `With ${marginalMethods}, a small choke error would reach leak-off.`,
+    };
+  return { severity: "success", title: "The shoe is forecast to stay below leak-off with both methods" };
 }
 
 export function describeOpenChoke(

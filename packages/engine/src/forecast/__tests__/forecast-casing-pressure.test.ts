@@ -23,6 +23,15 @@ test("compares the peak shoe pressure with the leak-off pressure", () => {
   expect(shoeMargin).toBeCloseTo(1370, 6);
 });
 
+// The peak is 9550 psi, and each 0.1 ppg of LOT is 65 psi: margins of -60, 70 and 135 psi.
+test.each([
+  [14.6, "reachesLeakOff"],
+  [14.8, "nearLeakOff"],
+  [14.9, "belowLeakOff"],
+])("with a LOT of %d ppg the outcome at the shoe is %s", (lotEmw, expectedOutcome) => {
+  expect(unwrapResult(forecastSampleWell("Marlow 3", "drillers", { lotEmw })).shoeOutcome).toBe(expectedOutcome);
+});
+
 test("has no shoe margin without a LOT", () => {
   const forecast = unwrapResult(forecastSampleWell("Redbank 14", "drillers", { lotEmw: undefined }));
 

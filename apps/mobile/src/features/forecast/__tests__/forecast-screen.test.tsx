@@ -31,6 +31,12 @@ test("warns where shoe pressure reaches leak-off", async () => {
   expect(screen.getAllByText("60 psi above leak-off")).toHaveLength(2);
 });
 
+test("does not call the shoe safe with a margin of 70 psi", async () => {
+  await openForecast("tapered", { lotEmw: 14.8 });
+
+  expect(screen.getByText("The shoe has little margin")).toBeOnTheScreen();
+});
+
 test("does not call the shoe safe without a LOT", async () => {
   await openForecast("vertical", { lotEmw: undefined });
 

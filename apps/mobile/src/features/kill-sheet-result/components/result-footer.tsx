@@ -11,7 +11,7 @@ import { createKillReport, createKillSheetReport, PrintButton } from "../../prin
 
 const SAVE_BUTTONS = {
   saved: { label: "Saved", icon: "check", isDisabled: true },
-  saving: { label: "Saving", isDisabled: true },
+  saving: { label: "Saving", icon: "content-save-outline", isDisabled: true },
   failed: { label: "Save", icon: "content-save-outline" },
 } as const;
 
