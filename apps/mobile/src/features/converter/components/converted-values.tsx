@@ -2,10 +2,8 @@ import { CONVERTER_UNITS, convertUnit, formatConvertedValue, type Unit } from "@
 import { Caption, ListCard, ListRow, Section, Text, ValueText } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { selectLeadFigureVariant } from "../../../components/figures/lead-figure-variant";
 import type { Conversion } from "../conversion";
-
-/** A longer number does not fit a 320-point phone as a lead figure. */
-const LEAD_FIGURE_MAXIMUM_LENGTH = 7;
 
 interface ConvertedValuesProps {
   readonly conversion: Conversion;
@@ -36,7 +34,7 @@ export function ConvertedValues({ conversion, value }: ConvertedValuesProps): Re
             <ValueText
               value={resultText}
               unit={targetUnit.symbol}
-              variant={value !== undefined && resultText.length <= LEAD_FIGURE_MAXIMUM_LENGTH ? "leadFigure" : "figure"}
+              variant={value === undefined ? "figure" : selectLeadFigureVariant(resultText)}
               color={value === undefined ? "muted-foreground" : "primary"}
             />
           </View>
