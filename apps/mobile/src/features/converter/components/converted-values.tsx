@@ -2,7 +2,7 @@ import { CONVERTER_UNITS, convertUnit, formatConvertedValue, type Unit } from "@
 import { Caption, ListCard, ListRow, Section, Text, ValueText } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { selectLeadFigureVariant } from "../../../components/figures/lead-figure-variant";
+import { useLeadFigureVariant } from "../../../components/figures/use-lead-figure-variant";
 import type { Conversion } from "../conversion";
 
 interface ConvertedValuesProps {
@@ -20,6 +20,7 @@ export function ConvertedValues({ conversion, value }: ConvertedValuesProps): Re
   }
 
   const resultText = formatInUnit(value, targetUnit);
+  const resultVariant = useLeadFigureVariant(resultText);
   const sourceText = value === undefined ? "Needs a value" : `${value} ${sourceUnit.symbol} =`;
   return (
     <>
@@ -34,7 +35,7 @@ export function ConvertedValues({ conversion, value }: ConvertedValuesProps): Re
             <ValueText
               value={resultText}
               unit={targetUnit.symbol}
-              variant={value === undefined ? "figure" : selectLeadFigureVariant(resultText)}
+              variant={value === undefined ? "figure" : resultVariant}
               color={value === undefined ? "muted-foreground" : "primary"}
             />
           </View>

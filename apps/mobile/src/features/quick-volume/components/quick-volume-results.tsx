@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FigureRow } from "../../../components/figures/figure-row";
 import { FigureTile } from "../../../components/figures/figure-tile";
-import { selectLeadFigureVariant } from "../../../components/figures/lead-figure-variant";
+import { useLeadFigureVariant } from "../../../components/figures/use-lead-figure-variant";
 import { useFormValues } from "../../../components/form/use-app-form";
 import { formatFigure } from "../../../presentation/figures/figure-explanation";
 import { createQuickVolumeFigures } from "../quick-volume-figures";
@@ -11,11 +11,11 @@ import { useDiameters, type QuickVolumeFormProps } from "../quick-volume-form";
 
 export function AnnularVolumeTile({ form }: QuickVolumeFormProps): ReactElement {
   const { annulus } = createQuickVolumeFigures(useFormValues(form), form.units.unitSystem);
-  const valueText = formatFigure(annulus.volume, form.units.display)?.value;
+  const variant = useLeadFigureVariant(formatFigure(annulus.volume, form.units.display)?.value);
   // The minimum height is that of a figure, so that the fields below do not move when one appears.
   return (
     <View className="min-h-26.5">
-      <FigureTile figure={annulus.volume} variant={selectLeadFigureVariant(valueText)} />
+      <FigureTile figure={annulus.volume} variant={variant} />
     </View>
   );
 }
