@@ -23,7 +23,7 @@ async function fillQuickVolume(page: Page): Promise<void> {
   await tapThroughSheets(page, PICKER_LABEL, /^5in DP/, PICKER_LABEL);
   await tapControl(page, "Hole", "radio");
   await tapThroughSheets(page, /^9 5\/8 production casing/);
-  await page.getByText("Total strokes").scrollIntoViewIfNeeded();
+
   await selectOption(page, "Pump", "Pump 1");
   await fillFields(page, { Length: "6500", Rate: "60" });
 }

@@ -25,6 +25,15 @@ interface SelectFieldProps<Value extends string> {
 
 const HIDDEN_STYLE = { display: "none" } as const;
 
+/** On a screen that it takes for a tablet, the library ignores `mode` and hangs the list below the trigger. */
+const LIST_POSITION_STYLE = {
+  position: "absolute",
+  top: "20%",
+  left: "auto",
+  alignSelf: "center",
+  maxHeight: "65%",
+} as const;
+
 function OptionText({ label, description, icon }: Omit<SelectOption, "value">): ReactElement {
   return (
     <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
@@ -49,7 +58,7 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>): ReactElement {
   const colors = useThemeColors();
   const width = useContentWidth();
-  const listStyle = useResolveClassNames("max-h-[70%] overflow-hidden rounded-card border-0");
+  const listStyle = useResolveClassNames("overflow-hidden rounded-card border-0");
   const dropdownRef = useRef<IDropdownRef>(null);
   const selectedOption = options.find((option) => option.value === value) ?? { label: placeholder };
 
@@ -105,7 +114,7 @@ export function SelectField<Value extends string>({
       autoScroll={false}
       dropdownPosition="bottom"
       backgroundColor={colors.backdrop}
-      containerStyle={[listStyle, { width, backgroundColor: colors.card }]}
+      containerStyle={[listStyle, LIST_POSITION_STYLE, { width, backgroundColor: colors.card }]}
       renderLeftIcon={renderTrigger}
       renderRightIcon={() => null}
       renderItem={renderOption}
