@@ -14,7 +14,7 @@ export const BARITE_CONSTANTS: Readonly<Record<UnitSystem, BariteConstants>> = {
   metric: { density: 4200, sackMass: 50, massFactor: 1 },
 };
 
-export interface WeightUpInput {
+interface WeightUpInput {
   readonly unitSystem: UnitSystem;
   readonly mudVolume: number;
   readonly mudWeight: number;
@@ -45,7 +45,7 @@ export function calculateSackCount(bariteMass: number, unitSystem: UnitSystem): 
   return bariteMass / BARITE_CONSTANTS[unitSystem].sackMass;
 }
 
-export interface FixedVolumeWeightUp extends WeightUp {
+interface FixedVolumeWeightUp extends WeightUp {
   /** The mud to keep. The rest, which equals `volumeGain`, is removed first. */
   readonly startingVolume: number;
 }

@@ -4,7 +4,7 @@ import type { HoleSection, KillSheetInput, StringComponent, WellModel } from "..
 export { convertInputToMetric, convertWellToMetric } from "./metric-conversion";
 
 /** A valid well in field units, with the bit on bottom, and every kill sheet input that applies to it. */
-export interface GeneratedWell {
+interface GeneratedWell {
   readonly well: WellModel;
   readonly killSheetInput: KillSheetInput &
     Required<Pick<KillSheetInput, "sicp" | "pitGain" | "scrPressure" | "scrSpm" | "lotEmw" | "outputPerStroke">>;

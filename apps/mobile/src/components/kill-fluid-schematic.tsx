@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { listKillFluidLabels, listKillFluids } from "../presentation/schematic/kill-fluids";
 import { drawWellSchematic } from "../presentation/schematic/well-schematic";
-import { useQuantityFormatter } from "../state/settings";
+import { useQuantityFormatter } from "../state/use-settings";
 
 const LABEL_COLUMN_WIDTH = 100;
 const MAXIMUM_WELLBORE_WIDTH = 132;

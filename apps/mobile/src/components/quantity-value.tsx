@@ -1,7 +1,7 @@
 import type { DisplayRounding, Quantity, UnitSystem } from "@standpipe/engine";
 import { ValueText } from "@standpipe/ui";
 import type { ReactNode } from "react";
-import { useQuantityFormatter } from "../state/settings";
+import { useQuantityFormatter } from "../state/use-settings";
 
 interface QuantityValueProps {
   readonly value: number | undefined;

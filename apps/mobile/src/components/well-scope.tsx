@@ -1,8 +1,8 @@
 import { useRequiredContext } from "@standpipe/ui";
 import { useLocalSearchParams } from "expo-router";
 import { createContext, type PropsWithChildren, type ReactElement } from "react";
+import { useWell } from "../state/use-wells";
 import type { Well } from "../state/well-assembly";
-import { useWell } from "../state/wells";
 import { NotFoundScreen } from "./not-found-screen";
 
 const RouteWellContext = createContext<Well | undefined>(undefined);

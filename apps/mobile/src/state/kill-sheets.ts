@@ -6,10 +6,8 @@ import {
   type Result,
   type SnapshotChange,
 } from "@standpipe/engine";
-import { useMemo } from "react";
 import { storedResultsSchema, type KillSheet } from "../storage/schemas/kill-sheet";
 import type { Pump } from "../storage/schemas/pump";
-import { useAppState, useCollection } from "./app-store-context";
 import { findPump, getPumpOutput } from "./pumps";
 import { upsertRecord, type RecordUpdate } from "./record-update";
 import { extractWellModel, type Well } from "./well-assembly";
@@ -83,23 +81,4 @@ export function deleteKillSheet(sheetId: string): RecordUpdate {
     killSheets: killSheets.filter(({ id }) => id !== sheetId),
     killLogs: killLogs.filter(({ id }) => id !== sheetId),
   });
-}
-
-/** Returns the stored sheets and the unsaved ones. An unsaved edit replaces its stored sheet. */
-export function useKillSheetEntries(): readonly KillSheetEntry[] {
-  const storedSheets = useCollection("killSheets");
-  const unsavedSheets = useAppState((state) => state.unsavedKillSheets);
-  return useMemo(
-    () => [
-      ...unsavedSheets.map(({ sheet, hasFailed }): KillSheetEntry => ({
-        sheet,
-        saveStatus: hasFailed ? "failed" : "saving",
-        isStored: storedSheets.some(({ id }) => id === sheet.id),
-      })),
-      ...storedSheets
-        .filter(({ id }) => unsavedSheets.every(({ sheet }) => sheet.id !== id))
-        .map((sheet): KillSheetEntry => ({ sheet, saveStatus: "saved", isStored: true })),
-    ],
-    [storedSheets, unsavedSheets],
-  );
 }

@@ -1,23 +1,17 @@
 import {
-  createQuantityFormatter,
   findUnitPresetName,
   resolveUnits,
   UNIT_PRESETS,
-  type DisplaySettings,
-  type QuantityFormatter,
   type UnitPresetName,
   type UnitSelection,
-  type UnitSystem,
 } from "@standpipe/engine";
-import { useMemo } from "react";
 import type { Records } from "../storage/collections";
 import { DEFAULT_SETTINGS, type Settings } from "../storage/schemas/settings";
-import { useAppState } from "./app-store-context";
 import type { RecordUpdate } from "./record-update";
 
 type UnitSettings = Pick<Settings, "unitSystem" | "unitOverrides">;
 
-function getSettings({ settings }: Records): Settings {
+export function getSettings({ settings }: Records): Settings {
   return settings[0] ?? DEFAULT_SETTINGS;
 }
 
@@ -55,26 +49,4 @@ export function selectUnits(changes: Partial<UnitSelection>): RecordUpdate {
 
 export function acceptDisclaimer(): RecordUpdate {
   return (records, { currentTime }) => ({ settings: [{ ...getSettings(records), disclaimerAcceptedAt: currentTime }] });
-}
-
-export function useSettings(): Settings {
-  return useAppState(({ records }) => getSettings(records));
-}
-
-export function useIsDisclaimerAccepted(): boolean {
-  return useAppState(
-    ({ records, isDisclaimerDismissed }) =>
-      isDisclaimerDismissed || getSettings(records).disclaimerAcceptedAt !== undefined,
-  );
-}
-
-export function useDisplaySettings(): DisplaySettings {
-  const settings = useSettings();
-  return useMemo(() => ({ units: resolveUnits(getUnitSelection(settings)), decimals: settings.decimals }), [settings]);
-}
-
-/** Returns the formatter that shows values of `unitSystem` in the user's display units. */
-export function useQuantityFormatter(unitSystem: UnitSystem): QuantityFormatter {
-  const display = useDisplaySettings();
-  return useMemo(() => createQuantityFormatter(unitSystem, display), [unitSystem, display]);
 }

@@ -8,9 +8,9 @@ import { useAppStore } from "./app-store-context";
 import { findKillLog } from "./kill-logs";
 import { calculateKillSheetRecord, deleteKillSheet, type KillSheetContent } from "./kill-sheets";
 import type { RecordUpdate } from "./record-update";
-import { useDisplaySettings } from "./settings";
 import { findUnsavedSheet, setUnsavedLog, setUnsavedSheet, writeUnsavedRecords } from "./unsaved-records";
 import { useRecordUpdates } from "./use-record-updates";
+import { useDisplaySettings } from "./use-settings";
 
 interface KillSheetActions {
   /**

@@ -7,7 +7,7 @@ import { upsertRecord } from "./record-update";
 /** A well record joined with its hole sections and string components. It is a WellModel. */
 export type Well = WellRecord & Pick<WellModel, "holeSections" | "stringComponents">;
 
-export type GeometryRecords = Pick<Records, "holeSections" | "stringComponents">;
+type GeometryRecords = Pick<Records, "holeSections" | "stringComponents">;
 
 interface ChildIdentity {
   readonly id: string;

@@ -1,7 +1,4 @@
 import { isSameDepth } from "@standpipe/engine";
-import { useMemo } from "react";
-import type { WellRecord } from "../storage/schemas/well";
-import { useAppState, useCollection } from "./app-store-context";
 import type { RecordUpdate, UpdateContext } from "./record-update";
 import { assembleWell, disassembleWell, extractWellModel, type Well } from "./well-assembly";
 
@@ -56,27 +53,4 @@ export function deleteWell(wellId: string): RecordUpdate {
     killSheets: removeChildren(records.killSheets),
     killLogs: removeChildren(records.killLogs),
   });
-}
-
-export function useWellRecord(wellId: string | undefined): WellRecord | undefined {
-  return useAppState(({ records }) => records.wells.find(({ id }) => id === wellId));
-}
-
-export function useWell(wellId: string | undefined): Well | undefined {
-  const record = useWellRecord(wellId);
-  const holeSections = useCollection("holeSections");
-  const stringComponents = useCollection("stringComponents");
-  return useMemo(
-    () => record && assembleWell(record, { holeSections, stringComponents }),
-    [record, holeSections, stringComponents],
-  );
-}
-
-/** Returns every well, the most recently edited first. */
-export function useWellRecords(): readonly WellRecord[] {
-  const wells = useCollection("wells");
-  return useMemo(
-    () => [...wells].sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
-    [wells],
-  );
 }

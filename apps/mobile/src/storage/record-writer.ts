@@ -18,7 +18,7 @@ export type WriteError =
 export type RecordChanges = Partial<Records>;
 
 /** Writes `changes` over `records`, and resolves to undefined on success. Calls must not overlap. */
-export type WriteChanges = (records: Records, changes: RecordChanges) => Promise<WriteError | undefined>;
+type WriteChanges = (records: Records, changes: RecordChanges) => Promise<WriteError | undefined>;
 
 /** A record that the next launch would reject must not be reported as saved. */
 function hasInvalidRecord(name: CollectionName, oldItems: readonly unknown[], newItems: readonly unknown[]): boolean {

@@ -11,7 +11,7 @@ interface BullheadLimitInput {
   readonly equipmentRating?: number;
 }
 
-export interface BullheadLimit {
+interface BullheadLimit {
   readonly pressure: number;
   readonly cause: "fracture" | "equipmentRating";
 }

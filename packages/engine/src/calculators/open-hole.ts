@@ -15,7 +15,7 @@ export interface OpenHole extends HoleSegment {
 }
 
 /** An open hole of one diameter around two pipe sizes. */
-export interface OpenHoleSizes {
+interface OpenHoleSizes {
   readonly holeDiameter: number;
   readonly pipeDiameter: number;
   readonly bhaDiameter: number;

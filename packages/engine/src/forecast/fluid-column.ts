@@ -2,7 +2,7 @@ import { interpolateCurve } from "../curve";
 import type { ForecastModel } from "./forecast-model";
 
 /** The returns from the bit upward: kill mud, original mud, gas, and original mud again. */
-export interface FluidColumn {
+interface FluidColumn {
   /** What the schedule holds. */
   readonly bottomholePressure: number;
   /** Each boundary is the volume of the returns below it. */

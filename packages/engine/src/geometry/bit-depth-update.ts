@@ -8,7 +8,7 @@ import { fitTopPipe } from "./string-edits";
 
 export type BitDepth = Pick<WellModel, "mdBit" | "tvdBit">;
 
-export type BitDepthError = DepthError | ClearanceError;
+type BitDepthError = DepthError | ClearanceError;
 
 /** The open hole's bottom follows a bit that was on bottom, and a bit that passes it. */
 export function moveOpenHoleBottom<Well extends WellModel>(well: Well, mdBit: number): Well {

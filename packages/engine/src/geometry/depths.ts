@@ -1,7 +1,7 @@
 import type { HoleSection, WellModel } from "../well-model";
 
 /** Depths closer than this, in ft or m, are equal: 180.3 + 2538.3 is not 2718.6 in floating point. */
-export const DEPTH_TOLERANCE = 0.01;
+const DEPTH_TOLERANCE = 0.01;
 
 export interface DepthRange {
   readonly topMd: number;

@@ -41,7 +41,7 @@ export function validateTrajectory(well: WellModel): TrajectoryError[] {
   return errors;
 }
 
-export interface ProfilePoint extends TrajectoryPoint {
+interface ProfilePoint extends TrajectoryPoint {
   /** Horizontal distance along the well path, with straight hole between the points. */
   readonly departure: number;
 }

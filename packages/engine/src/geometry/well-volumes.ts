@@ -13,7 +13,7 @@ export interface VolumeInterval extends DepthRange {
   readonly volume: number;
 }
 
-export interface HoleInterval extends VolumeInterval {
+interface HoleInterval extends VolumeInterval {
   readonly section: HoleSection;
 }
 

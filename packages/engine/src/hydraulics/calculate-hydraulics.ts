@@ -63,7 +63,7 @@ export interface Hydraulics extends WellboreFlow {
   readonly standpipePressure?: number;
 }
 
-export type HydraulicsError = GeometryError | RheologyError | NozzleError;
+type HydraulicsError = GeometryError | RheologyError | NozzleError;
 
 function calculateWellboreFlow(
   well: WellModel,

@@ -9,7 +9,7 @@ export const FRICTION_CONSTANTS = {
   gradientDivisor: 25.81,
 } as const;
 
-export type FlowRegime = "laminar" | "transitional" | "turbulent";
+type FlowRegime = "laminar" | "transitional" | "turbulent";
 
 /** The diameters of a pipe's bore or of an annulus. */
 export interface CrossSection {

@@ -27,7 +27,7 @@ export interface PowerLawModel {
   readonly annulus: PowerLaw;
 }
 
-export interface ImpossibleRheologyError {
+interface ImpossibleRheologyError {
   readonly code: "reading600TooLow" | "reading600TooHigh" | "reading3TooLow" | "reading3TooHigh";
   readonly reading300: number;
 }

@@ -37,7 +37,7 @@ export interface KillFluids extends FluidBoundaries {
   readonly riserKillMudMd?: number;
 }
 
-export type MaaspName = "maasp" | "maaspAfter" | "adjustedMaasp" | "adjustedMaaspAfter";
+type MaaspName = "maasp" | "maaspAfter" | "adjustedMaasp" | "adjustedMaaspAfter";
 
 export function calculateKillProgress(plan: KillPlan, counter: StrokeCounter): KillProgress {
   const { strokes, isPumping, needsRigCounter } = counter;

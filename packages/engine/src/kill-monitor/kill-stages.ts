@@ -41,7 +41,7 @@ export interface KillStage {
   readonly milestones: readonly KillMilestone[];
 }
 
-export interface KillStageInput extends KillCirculation {
+interface KillStageInput extends KillCirculation {
   readonly method: KillMethod;
   readonly sidpp: number;
   /** The fractions of strokes to bit at which the leading schedule changes slope. */

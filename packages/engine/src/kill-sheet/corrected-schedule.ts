@@ -22,7 +22,7 @@ export interface ScheduleCorrection {
   readonly checkpoints: readonly ScheduleCheckpoint[];
 }
 
-export interface CirculatingPressures {
+interface CirculatingPressures {
   readonly sidpp: number;
   readonly scrPressure: number;
   readonly icp: number;

@@ -13,7 +13,7 @@ const COMPARED_VALUES = [
 const COMPARED_LISTS = ["holeSections", "stringComponents", "surveyStations"] as const;
 
 /** What a kill sheet takes from its well and its pump. */
-export interface SheetBasis extends WellModel {
+interface SheetBasis extends WellModel {
   readonly outputPerStroke?: number;
 }
 

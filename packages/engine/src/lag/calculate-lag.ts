@@ -7,7 +7,7 @@ import { calculateFlowRate, combinePumps, type RunningPump } from "./pump-combin
 
 export const WASHOUT_RANGE = { quantity: "percent", minimum: 0, maximum: 300 } as const satisfies InputRange;
 
-export interface LagInput {
+interface LagInput {
   readonly unitSystem: UnitSystem;
   /** The pumps on the string. */
   readonly pumps: readonly RunningPump[];

@@ -2,7 +2,7 @@ import { calculateEquivalentDensity } from "../hydrostatics";
 import { roundToStep, SYSTEM_CONSTANTS, type UnitSystem } from "../units";
 import type { WellModel } from "../well-model";
 
-export interface LeakOffPressureInput {
+interface LeakOffPressureInput {
   readonly testPressure: number;
   readonly testMudWeight: number;
   readonly shoeTvd: number;

@@ -7,7 +7,7 @@ const MAXIMUM_AGE_MILLISECONDS = 12 * 60 * 60 * 1000;
 const MAXIMUM_DEPTH_CHANGE_FT = 500;
 
 /** What a slow rate pressure depends on, in the well's unit system. */
-export interface SlowRateConditions {
+interface SlowRateConditions {
   /** Milliseconds since the Unix epoch. */
   readonly timestamp: number;
   readonly mdBit: number;

@@ -1,5 +1,5 @@
-import { createFailure, createSuccess, type Result } from "../result";
 import type { InputRange } from "../input";
+import { createFailure, createSuccess, type Result } from "../result";
 import type { UnitSystem } from "../units";
 
 export const PUMP_TYPES = ["triplex", "duplex", "direct"] as const;
@@ -24,7 +24,7 @@ interface PumpOutputInput {
   readonly unitSystem: UnitSystem;
 }
 
-export interface PumpError {
+interface PumpError {
   readonly code: "rodLargerThanLiner";
   readonly linerDiameter: number;
 }

@@ -30,7 +30,6 @@ export interface QuantityFormatter {
   readonly formatText: (value: number, quantity: Quantity, rounding?: DisplayRounding) => string;
   readonly getUnitSymbol: (quantity: Quantity) => string;
   readonly convertToDisplay: (value: number, quantity: Quantity) => number;
-  readonly convertFromDisplay: (displayValue: number, quantity: Quantity) => number;
 }
 
 /** A value counts as typed in the display unit if it terminates within this many places after the unit's own. */
@@ -98,8 +97,6 @@ export function createQuantityFormatter(unitSystem: UnitSystem, display: Display
     formatText: (value, quantity, rounding) => joinValueAndUnit(formatQuantity(value, quantity, rounding)),
     getUnitSymbol: (quantity) => display.units[quantity].symbol,
     convertToDisplay,
-    convertFromDisplay: (displayValue, quantity) =>
-      convertUnit(displayValue, display.units[quantity], recordUnits[quantity]),
   };
 }
 

@@ -35,7 +35,7 @@ const COLOR_CLASSES = {
   success: "text-success",
 } as const;
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 const LARGE_VARIANTS: readonly TextVariant[] = ["leadFigure", "largeFigure", "pageTitle", "figure", "smallFigure"];

@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { Pressable } from "react-native";
 import type { Figure } from "../../presentation/figures/figure";
 import { formatFigureText } from "../../presentation/figures/figure-explanation";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 import { FormulaSheet } from "./formula-sheet";
 
 export interface FigureProps {

@@ -2,7 +2,7 @@ import { Caption, ValueText, type TextColor, type ValueTextVariant } from "@stan
 import type { ReactElement } from "react";
 import { describeUnavailableFigure, type Figure } from "../../presentation/figures/figure";
 import { formatFigure } from "../../presentation/figures/figure-explanation";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 
 interface FigureValueProps {
   readonly figure: Figure;

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { Figure } from "../../presentation/figures/figure";
 import { explainFigure } from "../../presentation/figures/figure-explanation";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 
 interface FormulaDetailsProps {
   readonly figure: Figure;

@@ -14,12 +14,12 @@ export interface QuantityFieldDefinition extends BaseFieldDefinition {
   readonly range: InputRange;
 }
 
-export interface TextFieldDefinition extends BaseFieldDefinition {
+interface TextFieldDefinition extends BaseFieldDefinition {
   readonly kind: "text";
   readonly maximumLength: number;
 }
 
-export interface ChoiceFieldDefinition extends BaseFieldDefinition {
+interface ChoiceFieldDefinition extends BaseFieldDefinition {
   readonly kind: "choice";
   readonly options: readonly ChoiceOption[];
   /** Shows a dropdown instead of segments. Not for forms in a Sheet. */

@@ -14,7 +14,7 @@ interface Prefill {
   readonly value: string | number | undefined;
 }
 
-export type Prefills = Readonly<Record<string, Prefill>>;
+type Prefills = Readonly<Record<string, Prefill>>;
 
 export interface FormUnits {
   /** The system of the form's values. */

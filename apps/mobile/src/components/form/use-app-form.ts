@@ -1,7 +1,7 @@
 import type { UnitSystem } from "@standpipe/engine";
 import { useRef, useState } from "react";
 import { useForm, useFormState, useWatch, type Control, type FieldError, type ResolverResult } from "react-hook-form";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 import type { FieldDefinitions, FieldName, FormIssue, FormValues } from "./field-definitions";
 import { createFieldError } from "./field-errors";
 import { createPrefills, parseFields, type FieldTexts, type FormUnits, type UntypedValues } from "./field-parsing";

@@ -5,7 +5,7 @@ import { createPrefills, isFieldActive } from "../../components/form/field-parsi
 import { useAppForm, type AppForm } from "../../components/form/use-app-form";
 import { useServices } from "../../services/services";
 import { useAppStore } from "../../state/app-store-context";
-import { useDisplaySettings, useSettings } from "../../state/settings";
+import { useDisplaySettings, useSettings } from "../../state/use-settings";
 import { assembleWell } from "../../state/well-assembly";
 import type { WellRecord } from "../../storage/schemas/well";
 import type { Calculator, CalculatorResults, CalculatorValues } from "./calculator";

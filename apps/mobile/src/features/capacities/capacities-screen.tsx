@@ -4,7 +4,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { createOptions } from "../../presentation/labels";
 import { useCollection } from "../../state/app-store-context";
-import { useSettings } from "../../state/settings";
+import { useSettings } from "../../state/use-settings";
 import type { SavedCapacity } from "../../storage/schemas/saved-capacity";
 import { CapacitySheet, type CapacityDraft } from "./components/capacity-sheet";
 import { SizeList } from "./components/size-list";

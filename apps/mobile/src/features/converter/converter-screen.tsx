@@ -5,7 +5,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { describeDecimalInputError } from "../../presentation/input-messages";
 import { createOptions } from "../../presentation/labels";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 import { ConvertedValues } from "./components/converted-values";
 import { UnitSelectors } from "./components/unit-selectors";
 import { CATEGORY_LABELS, createConversion } from "./conversion";

@@ -6,7 +6,7 @@ import { useRouteKillSheet } from "../../components/kill-sheet-scope";
 import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { formatClockTime } from "../../presentation/time-formats";
-import { useQuantityFormatter } from "../../state/settings";
+import { useQuantityFormatter } from "../../state/use-settings";
 import { AssumptionsRow } from "./components/assumptions-row";
 import { FluidExplorer } from "./components/fluid-explorer";
 import { MethodComparison } from "./components/method-comparison";

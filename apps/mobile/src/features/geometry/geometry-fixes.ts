@@ -14,7 +14,7 @@ import { HOLE_SECTION_LABELS } from "../../presentation/labels";
 import { formatDepthPair } from "../../presentation/text-formats";
 import type { Well } from "../../state/well-assembly";
 
-export interface GeometryFix {
+interface GeometryFix {
   readonly label: string;
   readonly fixedWell: Well;
 }

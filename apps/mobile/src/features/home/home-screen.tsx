@@ -2,7 +2,7 @@ import { Screen } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { AppTitleHeader } from "../../components/app-title-header";
 import { StorageNotice } from "../../components/storage-notice";
-import { useWellRecords } from "../../state/wells";
+import { useWellRecords } from "../../state/use-wells";
 import { ActiveKillList } from "../kill-monitor";
 import { NoWellsCard } from "./components/no-wells-card";
 import { ToolTiles } from "./components/tool-tiles";

@@ -10,7 +10,7 @@ import { useRouteKillSheet } from "../../components/kill-sheet-scope";
 import type { LogChartSource } from "../../presentation/kill-log/log-charts";
 import { describeKillSteps, type KillStep, type KillStepName } from "../../presentation/kill-sheet/kill-steps";
 import { createSheetFigures, type SheetFigures } from "../../presentation/kill-sheet/sheet-figures";
-import { useDisplaySettings, useQuantityFormatter } from "../../state/settings";
+import { useDisplaySettings, useQuantityFormatter } from "../../state/use-settings";
 import type { KillSheet } from "../../storage/schemas/kill-sheet";
 
 /** What the monitor shows that does not change with the clock. Until the first entry, `log` is not stored. */

@@ -5,8 +5,8 @@ import { useCollection } from "../../state/app-store-context";
 import type { KillSheetContent } from "../../state/kill-sheets";
 import { findPump, getPumpOutput } from "../../state/pumps";
 import type { RecordUpdate } from "../../state/record-update";
-import { useQuantityFormatter } from "../../state/settings";
 import { useKillSheetActions } from "../../state/use-kill-sheet-actions";
+import { useQuantityFormatter } from "../../state/use-settings";
 import type { Well } from "../../state/well-assembly";
 import { KILL_SHEET_FIELDS, type InitialSheet, type KillSheetForm } from "./kill-sheet-form";
 import { findSlowRateIssue } from "./recorded-slow-rates";
@@ -26,7 +26,7 @@ export interface KillSheetFormOptions {
 /** The values that are picked rather than typed. */
 type SheetSelections = Partial<Pick<InitialSheet, "snapshot" | "pumpId" | "kickTime">>;
 
-export interface KillSheetFormController {
+interface KillSheetFormController {
   readonly form: KillSheetForm;
   readonly well: Well;
   /** The initial sheet with the selections applied. Typed values are in `form`. */

@@ -4,7 +4,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { KickButton } from "../../components/kick-button";
 import { StorageNotice } from "../../components/storage-notice";
 import { useRouteWell } from "../../components/well-scope";
-import { useKillSheetEntries } from "../../state/kill-sheets";
+import { useKillSheetEntries } from "../../state/use-kill-sheet-entries";
 import { PreKickSections, ReadinessNotice } from "../pre-kick";
 import { KillSheetListItem } from "./components/kill-sheet-list-item";
 

@@ -1,7 +1,7 @@
 import type { QuantityFormatter, SnapshotChange } from "@standpipe/engine";
 import { SHEET_INPUTS } from "../../presentation/kill-sheet/input-figures";
 
-export interface ChangeDescription {
+interface ChangeDescription {
   readonly label: string;
   readonly text: string;
 }

@@ -2,7 +2,7 @@ import type { DisplaySettings } from "@standpipe/engine";
 import { Button, useToast, type Message } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { useServices, type PdfDocument, type PdfService } from "../../services/services";
-import { useDisplaySettings, useSettings } from "../../state/settings";
+import { useDisplaySettings, useSettings } from "../../state/use-settings";
 import { renderReport, type Report } from "./report-document";
 
 /** Resolves to the message for a failure. Success has none, because a cancelled share sheet looks the same. */

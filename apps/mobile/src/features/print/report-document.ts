@@ -43,7 +43,7 @@ function paginateBlocks(blocks: readonly ReportBlock[], availableHeight: number)
 }
 
 /** Replaces the characters that a file system or a file URI does not accept. */
-export function createReportFileName({ wellName, kind, time }: Pick<Report, "wellName" | "kind" | "time">): string {
+function createReportFileName({ wellName, kind, time }: Pick<Report, "wellName" | "kind" | "time">): string {
   const baseName = `${wellName} ${kind.toLowerCase()} ${format(time, "yyyy-MM-dd HHmm")}`;
   return `${baseName.replace(/[^\w\u00C0-\uFFFF]+/g, "-").replace(/^-/, "")}.pdf`;
 }

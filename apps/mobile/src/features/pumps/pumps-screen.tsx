@@ -2,7 +2,7 @@ import { Button, EmptyState, IconBadge, ListCard, ListRow, Screen, ValueText } f
 import { useState, type ReactElement } from "react";
 import { ScreenHeader } from "../../components/screen-header";
 import { useCollection } from "../../state/app-store-context";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 import type { Pump } from "../../storage/schemas/pump";
 import { PumpSheet } from "./components/pump-sheet";
 import { describePump, formatPumpOutput } from "./pump-formats";

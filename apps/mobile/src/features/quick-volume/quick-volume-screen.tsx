@@ -4,7 +4,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { FieldRow } from "../../components/form/field-row";
 import { useAppForm } from "../../components/form/use-app-form";
 import { ScreenHeader } from "../../components/screen-header";
-import { useSettings } from "../../state/settings";
+import { useSettings } from "../../state/use-settings";
 import { createHoleTarget, createPipeTarget, SizePicker } from "../capacities";
 import { CrossSectionCard } from "./components/cross-section-card";
 import { DiameterNotice } from "./components/diameter-notice";

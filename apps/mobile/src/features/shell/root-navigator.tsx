@@ -5,7 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, type ReactElement } from "react";
 import { Uniwind, useUniwind } from "uniwind";
 import { useServices } from "../../services/services";
-import { useIsDisclaimerAccepted, useSettings } from "../../state/settings";
+import { useIsDisclaimerAccepted, useSettings } from "../../state/use-settings";
 
 export function RootNavigator(): ReactElement {
   const { pdf } = useServices();

@@ -5,7 +5,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { FigureTile } from "../../components/figures/figure-tile";
 import { QuantityValue } from "../../components/quantity-value";
 import { useRouteWell } from "../../components/well-scope";
-import { useQuantityFormatter } from "../../state/settings";
+import { useQuantityFormatter } from "../../state/use-settings";
 import { PumpCard, PumpOptionsCard } from "../circulation";
 import { BitDepthCard, GeometryNeededState, GeometryNotices } from "../geometry";
 import { AnnulusTable } from "./components/annulus-table";

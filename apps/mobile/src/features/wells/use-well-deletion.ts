@@ -7,7 +7,10 @@ export function useWellDeletion(): (well: WellRecord) => Promise<boolean> {
   const { confirmDeletion } = useRecordUpdates();
   return ({ id, name }) =>
     confirmDeletion(
-      { title: `Delete ${name}?`, detail: "Its geometry and kill sheets are deleted with it. This cannot be undone." },
+      {
+        title: `Delete ${name}?`,
+        detail: "Its geometry, kill sheets and kill logs are deleted with it. This cannot be undone.",
+      },
       deleteWell(id),
     );
 }

@@ -4,8 +4,8 @@ import { useAppForm, useIsFormEdited, type AppForm } from "../../components/form
 import { useDiscardGuard } from "../../components/form/use-discard-guard";
 import { navigateBack } from "../../components/navigate-back";
 import { useServices } from "../../services/services";
-import { useQuantityFormatter, useSettings } from "../../state/settings";
 import { useRecordUpdates } from "../../state/use-record-updates";
+import { useQuantityFormatter, useSettings } from "../../state/use-settings";
 import type { Well } from "../../state/well-assembly";
 import { createWell, updateWell } from "../../state/wells";
 import { useWellDeletion } from "./use-well-deletion";

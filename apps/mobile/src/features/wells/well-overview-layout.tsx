@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { ScreenHeader } from "../../components/screen-header";
 import { useRouteWell } from "../../components/well-scope";
 import { formatWellSubtitle } from "../../presentation/well-subtitle";
-import { useDisplaySettings } from "../../state/settings";
+import { useDisplaySettings } from "../../state/use-settings";
 import { PumpRateScope } from "../circulation";
 
 const TABS: readonly TabBarItem[] = [

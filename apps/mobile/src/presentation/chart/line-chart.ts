@@ -9,7 +9,7 @@ export interface ChartSeries {
   readonly style: "area" | "line" | "dashed" | "dots";
 }
 
-export interface ChartMarker extends CurvePoint {
+interface ChartMarker extends CurvePoint {
   readonly label: string;
   readonly color: ColorToken;
 }

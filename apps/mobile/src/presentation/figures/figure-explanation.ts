@@ -10,12 +10,12 @@ import {
 import { uncapitalizeLabel } from "../text-formats";
 import { describeUnavailableFigure, listFormulaTerms, type Figure, type Formula } from "./figure";
 
-export interface ExplanationRow extends FormattedQuantity {
+interface ExplanationRow extends FormattedQuantity {
   readonly label: string;
 }
 
 /** A figure's formula in its own unit system, ready to show or print. */
-export interface FigureExplanation {
+interface FigureExplanation {
   /** "Slow rate pressure + SIDPP" */
   readonly symbolicText: string;
   /** "600 + 520" */

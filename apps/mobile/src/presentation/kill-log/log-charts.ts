@@ -23,7 +23,7 @@ export interface LogChartSource {
   readonly forecastSamples: readonly ForecastSample[] | undefined;
 }
 
-export interface LogChart extends LabeledChart {
+interface LogChart extends LabeledChart {
   readonly title: string;
 }
 

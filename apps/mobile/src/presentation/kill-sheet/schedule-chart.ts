@@ -2,7 +2,7 @@ import { createStraightLineCurve, type Curve, type CurvePoint, type QuantityForm
 import type { ChartSeries, LineChart } from "../chart/line-chart";
 import type { SheetData } from "./sheet-data";
 
-export interface ScheduleChart extends Omit<LineChart, "width" | "height"> {
+interface ScheduleChart extends Omit<LineChart, "width" | "height"> {
   readonly summary: string;
 }
 

@@ -16,7 +16,7 @@ interface SchematicRect {
   readonly height: number;
 }
 
-export interface SchematicSize {
+interface SchematicSize {
   readonly width: number;
   readonly height: number;
 }

@@ -2,7 +2,7 @@ import { Caption, DataTable, Section } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { FormulaSheet } from "../../../components/figures/formula-sheet";
 import { formatFigure } from "../../../presentation/figures/figure-explanation";
-import { useDisplaySettings } from "../../../state/settings";
+import { useDisplaySettings } from "../../../state/use-settings";
 import type { StepTable } from "../calculator";
 
 export function StepTableSection({ instruction, volumeTitle, pressureTitle, rows, footer }: StepTable): ReactElement {

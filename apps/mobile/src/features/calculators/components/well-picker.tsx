@@ -1,6 +1,6 @@
 import { Card, LabeledControl, SelectField, type SelectOption } from "@standpipe/ui";
 import type { ReactNode } from "react";
-import { useWellRecords } from "../../../state/wells";
+import { useWellRecords } from "../../../state/use-wells";
 import type { ControllerProps } from "../use-calculator-controller";
 
 const LABEL = "Fill from a well";

@@ -1,5 +1,5 @@
 import type { Size } from "@standpipe/engine";
-import { Caption } from "@standpipe/ui";
+import { Caption, Divider } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FigureRow } from "../../../components/figures/figure-row";
@@ -9,8 +9,8 @@ import { FormSheet } from "../../../components/form/form-sheet";
 import { useAppForm, useFormValue, type AppForm } from "../../../components/form/use-app-form";
 import { useServices } from "../../../services/services";
 import { deleteCapacity, saveCapacity } from "../../../state/capacities";
-import { useQuantityFormatter } from "../../../state/settings";
 import { useRecordUpdates } from "../../../state/use-record-updates";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SavedCapacity } from "../../../storage/schemas/saved-capacity";
 import { CAPACITY_FIELDS, findCapacityIssue } from "../capacity-form";
 import { createSizeFigures } from "../size-figures";
@@ -22,7 +22,7 @@ function CapacityPreview({ form }: { readonly form: AppForm<typeof CAPACITY_FIEL
   return (
     <View className="rounded-card border border-border">
       <FigureRow figure={capacity} />
-      <View className="h-px bg-border" />
+      <Divider />
       <FigureRow figure={displacement} />
     </View>
   );

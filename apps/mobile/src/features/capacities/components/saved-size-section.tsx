@@ -3,7 +3,7 @@ import { ListRow, Section } from "@standpipe/ui";
 import { useState, type ReactNode } from "react";
 import { formatDiameters } from "../../../presentation/text-formats";
 import { useCollection } from "../../../state/app-store-context";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { CapacitySheet, type CapacityDraft } from "./capacity-sheet";
 import { SizeList } from "./size-list";
 

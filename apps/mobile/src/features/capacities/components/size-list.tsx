@@ -4,7 +4,7 @@ import { use, useState, type PropsWithChildren, type ReactElement } from "react"
 import { View } from "react-native";
 import { FigureValue } from "../../../components/figures/figure-value";
 import { formatFigure } from "../../../presentation/figures/figure-explanation";
-import { useDisplaySettings } from "../../../state/settings";
+import { useDisplaySettings } from "../../../state/use-settings";
 import { createSizeFigures } from "../size-figures";
 import { describeSize } from "../size-formats";
 

@@ -2,7 +2,7 @@ import { getNominalDiameter, listStandardSizes, type Size, type SizeKind, type S
 import { LabeledControl } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { useDisplaySettings } from "../../../state/settings";
+import { useDisplaySettings } from "../../../state/use-settings";
 import { formatNominalDiameter, SIZE_KIND_LABELS } from "../size-formats";
 import { ChoiceGrid } from "./choice-grid";
 import { SizeList } from "./size-list";

@@ -1,7 +1,7 @@
 import { Button, ListCard, ListRow, Sheet, Text } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { listAssumptions } from "../forecast-messages";
 import type { ForecastViewProps } from "../method-forecasts";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { KillFluidPanel } from "../../../components/kill-fluid-panel";
 import { ValueTile } from "../../../components/value-tile";
 import { createOptions, KILL_METHOD_LABELS } from "../../../presentation/labels";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { ForecastViewProps } from "../method-forecasts";
 
 const METHOD_OPTIONS = createOptions(KILL_METHOD_LABELS);

@@ -7,7 +7,7 @@ import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
 import { createInputFigures } from "../../../presentation/kill-sheet/input-figures";
 import { KILL_METHOD_LABELS } from "../../../presentation/labels";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { createCasingPressureChart, createShoePressureChart } from "../forecast-charts";
 import { createForecastFigures } from "../forecast-figures";
 import { describeOpenChoke, describeShoeMargin } from "../forecast-messages";

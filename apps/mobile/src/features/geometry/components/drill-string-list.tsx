@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { WellProps } from "../../../components/well-scope";
 import { STRING_COMPONENT_LABELS } from "../../../presentation/labels";
 import { formatDiameters } from "../../../presentation/text-formats";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { listLocatedErrors } from "../geometry-annotations";
 import { GeometryListSection } from "./geometry-list-section";
 import { GeometryNotices } from "./geometry-notices";

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import type { WellProps } from "../../../components/well-scope";
 import { describeWellIssue } from "../../../presentation/geometry-messages";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 
 interface GeometryNeededStateProps extends WellProps {
   readonly errors: readonly GeometryError[];

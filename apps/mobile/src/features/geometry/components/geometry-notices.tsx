@@ -2,8 +2,8 @@ import { Button, Notice } from "@standpipe/ui";
 import type { ReactNode } from "react";
 import type { WellProps } from "../../../components/well-scope";
 import { describeWellIssue, type WellIssue } from "../../../presentation/geometry-messages";
-import { useQuantityFormatter } from "../../../state/settings";
 import { useRecordUpdates } from "../../../state/use-record-updates";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { saveWellModel } from "../../../state/wells";
 import { listGeometryFixes } from "../geometry-fixes";
 

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import type { WellProps } from "../../../components/well-scope";
 import { HOLE_SECTION_LABELS } from "../../../presentation/labels";
 import { formatDepthRange, formatDiameters } from "../../../presentation/text-formats";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { listLocatedErrors } from "../geometry-annotations";
 import { GeometryListSection } from "./geometry-list-section";
 import { GeometryNotices } from "./geometry-notices";

@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
 import { useAppForm, useFormValue } from "../../../components/form/use-app-form";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { Well } from "../../../state/well-assembly";
 import { createHoleTarget, SizePicker } from "../../capacities";
 import { findHoleSectionIssue, HOLE_SECTION_FIELDS } from "../geometry-forms";

@@ -2,7 +2,7 @@ import { Card, Drawing, useCardContentWidth } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import type { WellProps } from "../../../components/well-scope";
 import { drawWellSchematic } from "../../../presentation/schematic/well-schematic";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { listGeometryLabels, listLocatedErrors } from "../geometry-annotations";
 
 const LABEL_COLUMN_WIDTH = 186;

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
 import { useAppForm } from "../../../components/form/use-app-form";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { findSurveyStationIssue, SURVEY_STATION_FIELDS } from "../geometry-forms";
 import { useGeometryUpdates } from "../use-geometry-updates";
 import type { ItemSheetProps } from "./item-sheet-props";

@@ -7,7 +7,7 @@ import { FormSheet } from "../../../components/form/form-sheet";
 import { useAppForm } from "../../../components/form/use-app-form";
 import { BIT_DEPTH_FIELDS } from "../../../components/form/well-fields";
 import { describeWellIssue } from "../../../presentation/geometry-messages";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 
 interface UpdateDepthSheetProps<Well extends WellModel> {
   readonly well: Well;

@@ -3,7 +3,7 @@ import { Card, Drawing, useCardContentWidth } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import type { WellProps } from "../../../components/well-scope";
 import { drawLineChart } from "../../../presentation/chart/line-chart";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 
 export function WellProfileCard({ well }: WellProps): ReactElement {
   const width = useCardContentWidth();

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { BOP_TYPE_LABELS } from "../../../presentation/labels";
 import { formatAge } from "../../../presentation/time-formats";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { WellRecord } from "../../../storage/schemas/well";
 import { useWellDeletion } from "../../wells";
 import { drawWellPictogram } from "../well-pictogram";

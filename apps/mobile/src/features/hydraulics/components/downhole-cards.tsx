@@ -6,7 +6,7 @@ import { FigureRow } from "../../../components/figures/figure-row";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import type { WellProps } from "../../../components/well-scope";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { createHydrostaticFigure } from "../figures/downhole-figures";
 import type { HydraulicsFigures } from "../figures/hydraulics-figures";
 

@@ -6,7 +6,7 @@ import { FormulaSheet } from "../../../components/figures/formula-sheet";
 import type { WellProps } from "../../../components/well-scope";
 import { describeIntervalWall, STRING_COMPONENT_LABELS } from "../../../presentation/labels";
 import { formatDiameters } from "../../../presentation/text-formats";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { createIntervalLossFigure, createVelocityFigure } from "../figures/interval-figures";
 
 /** A longer table opens in a sheet, so that a keystroke renders few rows whatever the size of the well. */

@@ -1,7 +1,7 @@
 import { ListCard, ListRow, Section } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import type { WellProps } from "../../../components/well-scope";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { describeNozzles } from "../nozzle-form";
 import { describeRheology } from "../rheology-form";
 import { NozzleSheet } from "./nozzle-sheet";

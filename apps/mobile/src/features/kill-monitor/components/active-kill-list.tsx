@@ -4,9 +4,9 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { KILL_METHOD_LABELS } from "../../../presentation/labels";
-import { useKillLogs } from "../../../state/kill-logs";
-import { useKillSheetEntries } from "../../../state/kill-sheets";
-import { useWellRecord } from "../../../state/wells";
+import { useKillLogs } from "../../../state/use-kill-logs";
+import { useKillSheetEntries } from "../../../state/use-kill-sheet-entries";
+import { useWellRecord } from "../../../state/use-wells";
 import type { KillLog } from "../../../storage/schemas/kill-log";
 
 interface ActiveKillCardProps {

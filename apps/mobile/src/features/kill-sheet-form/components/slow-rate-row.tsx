@@ -6,7 +6,7 @@ import { QuantityValue } from "../../../components/quantity-value";
 import { describeSlowRateAge, formatSlowRate } from "../../../presentation/kill-sheet/slow-rate-messages";
 import { useCollection } from "../../../state/app-store-context";
 import { findExpiryCause, listSlowRates } from "../../../state/pre-kick-data";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SlowRate } from "../../../storage/schemas/pre-kick";
 import { PumpPicker } from "../../pumps";
 import { findRecordedSlowRate } from "../recorded-slow-rates";

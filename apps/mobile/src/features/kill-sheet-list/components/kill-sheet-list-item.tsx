@@ -6,9 +6,9 @@ import { QuantityValue } from "../../../components/quantity-value";
 import type { WellProps } from "../../../components/well-scope";
 import { formatDateTime } from "../../../presentation/time-formats";
 import { useCollection } from "../../../state/app-store-context";
-import { useKillLog } from "../../../state/kill-logs";
 import { listKillSheetChanges, type KillSheetEntry } from "../../../state/kill-sheets";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useKillLog } from "../../../state/use-kill-logs";
+import { useQuantityFormatter } from "../../../state/use-settings";
 
 interface KillSheetListItemProps extends WellProps {
   readonly entry: KillSheetEntry;

@@ -5,7 +5,7 @@ import type { Figure } from "../../../presentation/figures/figure";
 import { INFLUX_TYPE_LABELS } from "../../../presentation/kill-sheet/influx-figures";
 import { listInputFigures } from "../../../presentation/kill-sheet/input-figures";
 import { listSegmentFigures } from "../../../presentation/kill-sheet/segment-figures";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
 
 function renderFigureRow(figure: Figure): ReactElement {

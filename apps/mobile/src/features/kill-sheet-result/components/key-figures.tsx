@@ -6,7 +6,7 @@ import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import type { PumpingFigures } from "../../../presentation/figures/volume-figures";
 import type { SheetData } from "../../../presentation/kill-sheet/sheet-data";
 import { describeKillSheetWarning, getWarningSeverity } from "../../../presentation/kill-sheet/warning-messages";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { MaaspCard } from "./maasp-card";
 import type { SheetViewProps } from "./sheet-view-props";
 

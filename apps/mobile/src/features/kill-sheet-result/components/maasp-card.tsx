@@ -1,9 +1,9 @@
-import { Caption, ProgressBar } from "@standpipe/ui";
+import { Caption, Divider, ProgressBar } from "@standpipe/ui";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
 
 /** The fraction of MAASP above which the bar warns. */
@@ -47,7 +47,7 @@ export function MaaspCard({ data, figures: { pressures, subsea, inputs } }: Shee
             <FigureTile figure={subsea.adjustedMaasp} note="While circulating" />
             <FigureTile figure={subsea.adjustedMaaspAfter} shortLabel="After kill" />
           </FigureTileRow>
-          <View className="h-px bg-border" />
+          <Divider />
           <FigureTileRow>
             <FigureTile figure={inputs.chokeLineFriction} />
             <FigureTile figure={subsea.killRateCasingPressure} shortLabel="Casing at kill rate" />

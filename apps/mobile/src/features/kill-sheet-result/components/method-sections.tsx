@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { listKillSteps } from "../../../presentation/kill-sheet/kill-steps";
 import { createOptions, KILL_METHOD_LABELS } from "../../../presentation/labels";
-import { useDisplaySettings } from "../../../state/settings";
+import { useDisplaySettings } from "../../../state/use-settings";
 import { ScheduleSection } from "./schedule-section";
 import type { SheetViewProps } from "./sheet-view-props";
 

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import type { RouteKillSheet } from "../../../components/kill-sheet-scope";
 import { useCollection } from "../../../state/app-store-context";
 import { rebaseKillSheet } from "../../../state/kill-sheets";
-import { useQuantityFormatter } from "../../../state/settings";
 import { useKillSheetActions } from "../../../state/use-kill-sheet-actions";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { describeSnapshotChange, describeValueChange } from "../change-messages";
 
 interface RecalculateSheetProps {

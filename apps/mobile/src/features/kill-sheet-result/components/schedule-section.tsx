@@ -4,7 +4,7 @@ import { drawLineChart } from "../../../presentation/chart/line-chart";
 import { createScheduleChart } from "../../../presentation/kill-sheet/schedule-chart";
 import { createCheckpointTable, createScheduleTable } from "../../../presentation/kill-sheet/schedule-tables";
 import { describeScheduleCorrection } from "../../../presentation/kill-sheet/warning-messages";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
 
 const TITLE = "Drill pipe pressure, Wait and Weight";

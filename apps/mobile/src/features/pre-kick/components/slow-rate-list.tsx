@@ -7,8 +7,8 @@ import { describeSlowRateAge, formatSlowRate } from "../../../presentation/kill-
 import { useCollection } from "../../../state/app-store-context";
 import { findExpiryCause, listSlowRates } from "../../../state/pre-kick-data";
 import { findPump } from "../../../state/pumps";
-import { useQuantityFormatter } from "../../../state/settings";
 import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SlowRate } from "../../../storage/schemas/pre-kick";
 import { SlowRateSheet } from "./slow-rate-sheet";
 

@@ -3,7 +3,7 @@ import { Button, LabeledControl, SelectField, type SelectOption } from "@standpi
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useCollection } from "../../../state/app-store-context";
-import { useDisplaySettings } from "../../../state/settings";
+import { useDisplaySettings } from "../../../state/use-settings";
 import { formatPumpOutput } from "../pump-formats";
 import { PumpSheet } from "./pump-sheet";
 

@@ -7,8 +7,8 @@ import { useAppForm, useFormValues, type AppForm } from "../../../components/for
 import { useServices } from "../../../services/services";
 import { useCollection } from "../../../state/app-store-context";
 import { deletePump, savePump } from "../../../state/pumps";
-import { useQuantityFormatter, useSettings } from "../../../state/settings";
 import { useRecordUpdates } from "../../../state/use-record-updates";
+import { useQuantityFormatter, useSettings } from "../../../state/use-settings";
 import type { Pump } from "../../../storage/schemas/pump";
 import { findPumpIssue, getInitialPumpValues, PUMP_FIELDS, resolvePumpOutput, type PumpFormValues } from "../pump-form";
 

@@ -1,6 +1,6 @@
 import { Card, Drawing, useCardContentWidth } from "@standpipe/ui";
 import type { ReactElement } from "react";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { drawCrossSection } from "../cross-section";
 import { useDiameters, type QuickVolumeFormProps } from "../quick-volume-form";
 

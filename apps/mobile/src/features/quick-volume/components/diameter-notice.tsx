@@ -2,7 +2,7 @@ import { validateQuickVolumeInput, type QuantityFormatter, type QuickVolumeError
 import { InlineNotice, type Message } from "@standpipe/ui";
 import type { ReactNode } from "react";
 import { describeWellIssue } from "../../../presentation/geometry-messages";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { useDiameters, type QuickVolumeFormProps } from "../quick-volume-form";
 
 function describeDiameterError(error: QuickVolumeError, formatter: QuantityFormatter): Message {

@@ -1,8 +1,9 @@
 import { ListCard, Section } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { createOptions } from "../../../presentation/labels";
-import { updateSettings, useSettings } from "../../../state/settings";
+import { updateSettings } from "../../../state/settings";
 import { useRecordUpdates } from "../../../state/use-record-updates";
+import { useSettings } from "../../../state/use-settings";
 import type { Settings } from "../../../storage/schemas/settings";
 import { ChoiceRow } from "./choice-row";
 

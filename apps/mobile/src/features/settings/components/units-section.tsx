@@ -9,14 +9,9 @@ import {
 import { Caption, Card, ListCard, Section, SegmentedControl } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { createOptions, UNIT_SYSTEM_LABELS } from "../../../presentation/labels";
-import {
-  getUnitSelection,
-  selectUnitPreset,
-  selectUnits,
-  useDisplaySettings,
-  useSettings,
-} from "../../../state/settings";
+import { getUnitSelection, selectUnitPreset, selectUnits } from "../../../state/settings";
 import { useRecordUpdates } from "../../../state/use-record-updates";
+import { useDisplaySettings, useSettings } from "../../../state/use-settings";
 import { ChoiceRow } from "./choice-row";
 
 const PRESET_OPTIONS = createOptions<UnitPresetName>({ ...UNIT_SYSTEM_LABELS, northSea: "North Sea" });

@@ -7,7 +7,7 @@ import { FormulaSheet } from "../../../components/figures/formula-sheet";
 import type { Figure } from "../../../presentation/figures/figure";
 import { createAnnularIntervalFigure } from "../../../presentation/figures/volume-figures";
 import { describeIntervalWall, STRING_COMPONENT_LABELS } from "../../../presentation/labels";
-import { useQuantityFormatter } from "../../../state/settings";
+import { useQuantityFormatter } from "../../../state/use-settings";
 
 interface AnnulusTableProps {
   readonly intervals: readonly AnnularInterval[];

@@ -7,8 +7,8 @@ import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
 import { useAppForm, useFormValue, type AppForm } from "../../../components/form/use-app-form";
 import type { WellProps } from "../../../components/well-scope";
-import { useQuantityFormatter } from "../../../state/settings";
 import { useRecordUpdates } from "../../../state/use-record-updates";
+import { useQuantityFormatter } from "../../../state/use-settings";
 import { updateWell } from "../../../state/wells";
 import { createWashoutFigure } from "../lag-figures";
 
