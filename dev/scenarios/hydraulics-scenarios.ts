@@ -4,7 +4,7 @@ import { createLargestWell } from "./largest-well";
 import { addPreparedWell } from "./sample-records";
 import type { Scenario } from "./scenario";
 
-const HYDRAULICS_INPUTS = {
+export const HYDRAULICS_INPUTS = {
   rheology: { kind: "bingham", plasticViscosity: 18, yieldPoint: 16, reading3: 6 },
   nozzles: [
     { count: 3, size: 12 },

@@ -24,6 +24,7 @@ const DOCUMENTS: readonly PrintedDocument[] = [
   { ...KILL_SHEET, name: "long-name", path: "/kill-sheets/subsea", hasLongNames: true },
   { ...KILL_SHEET, name: "north-sea", path: "/kill-sheets/tapered", units: "northSea", hasLongNames: true },
   { ...KILL_SHEET, name: "draft", path: "/kill-sheets/vertical", scenario: "drafts" },
+  { ...KILL_SHEET, name: "kill-report", path: "/kill-sheets/vertical", scenario: "kill-in-progress", pageCount: 3 },
   { ...PRE_KICK_SHEET, name: "pre-kick", scenario: "sample-wells" },
   { ...PRE_KICK_SHEET, name: "pre-kick-unprepared", scenario: "unprepared-wells" },
 ];
