@@ -18,6 +18,26 @@ export const KILL_TRACKING_SCENARIOS = {
   "kill-on-changed-well": {
     updates: [...KILL_IN_PROGRESS, updateWell("vertical", (well) => ({ ...well, mudWeight: 11 }))],
   },
+  "kill-on-replaced-sheet": {
+    updates: [
+      ...KILL_IN_PROGRESS,
+      addSampleKillSheet("vertical", {
+        id: "replacement",
+        previousSheetId: "vertical",
+        sidpp: 600,
+        slowRateExpiryCause: "mudWeight",
+      }),
+    ],
+  },
+  "kill-with-gas-above-shoe": {
+    updates: [
+      addSampleWells(),
+      addSampleKillSheet("vertical"),
+      addSampleKillLog("vertical", "drillers", { stageName: "firstCirculation", strokes: 3600 }, [
+        { strokes: 3500, drillPipePressure: 1120, casingPressure: 1500 },
+      ]),
+    ],
+  },
   "kill-with-failing-writes": {
     updates: KILL_IN_PROGRESS,
     injectFaults: (store) => ({

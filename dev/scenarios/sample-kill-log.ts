@@ -1,4 +1,4 @@
-import type { KillMethod, KillPosition } from "@standpipe/engine";
+import { MILLISECONDS_PER_MINUTE, type KillMethod, type KillPosition } from "@standpipe/engine";
 import { saveKillLog } from "@standpipe/mobile/src/state/kill-logs";
 import type { RecordUpdate } from "@standpipe/mobile/src/state/record-update";
 import type { KillReading } from "@standpipe/mobile/src/storage/schemas/kill-log";
@@ -13,7 +13,7 @@ export function addSampleKillLog(
   position: KillPosition,
   readings: readonly SampleReading[] = [],
 ): RecordUpdate {
-  const strokeMilliseconds = 60_000 / getSample(sampleId).killSheetInput.scrSpm;
+  const strokeMilliseconds = MILLISECONDS_PER_MINUTE / getSample(sampleId).killSheetInput.scrSpm;
   const pumpState = { stageName: position.stageName, isPumping: true };
 
   return (records, context) => {

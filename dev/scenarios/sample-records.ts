@@ -104,6 +104,7 @@ export function addSampleKillSheet(sampleId: SampleId, overrides: Partial<KillSh
       kickTime: context.currentTime,
       snapshot: well,
       wellMudWeight: well.mudWeight,
+      wellLotEmw: killSheetInput.lotEmw,
       ...overrides,
     };
     const result = calculateKillSheetRecord(content, context.currentTime);

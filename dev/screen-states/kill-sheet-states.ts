@@ -31,6 +31,16 @@ export const KILL_SHEET_STATES: readonly ScreenState[] = [
     path: "/wells/horizontal/kick",
     prepare: (page) => tapControl(page, /^Slow rate/),
   },
+  {
+    name: "kick-form-changed-rate",
+    ...FORM,
+    path: "/wells/subsea/kick",
+    prepare: async (page) => {
+      await tapControl(page, /^Slow rate/);
+      await fillFields(page, { SIDPP: KICK_READINGS.SIDPP, "Slow rate": "40" });
+      await tapControl(page, "Calculate");
+    },
+  },
   { name: "kick-form-invalid", ...FORM, prepare: (page) => tapControl(page, "Calculate") },
   { name: "result", ...RESULT },
   { name: "result-subsea", ...RESULT, path: "/kill-sheets/subsea" },

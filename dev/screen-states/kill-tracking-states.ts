@@ -11,6 +11,7 @@ const SUBSEA = { ...SURFACE, path: "/kill-sheets/subsea/monitor" } as const;
 const IN_PROGRESS = { ...SURFACE, scenario: "kill-in-progress" } as const;
 const DIFFICULT = { ...SURFACE, scenario: "difficult-kicks" } as const;
 const FAILING_WRITES = { ...SURFACE, scenario: "kill-with-failing-writes" } as const;
+const REPLACED = { ...SURFACE, scenario: "kill-on-replaced-sheet" } as const;
 const FORECAST = { ...SURFACE, path: "/kill-sheets/vertical/forecast" } as const;
 
 const FIRST_CIRCULATION = ["Driller’s", "Pumps on"];
@@ -65,6 +66,7 @@ export const KILL_TRACKING_STATES: readonly ScreenState[] = [
   createState("monitor-not-saved", FAILING_WRITES, 840),
   createState("monitor-no-forecast", { ...DIFFICULT, path: "/kill-sheets/horizontal/monitor" }, "Pumps on", 1200),
   createState("monitor-first-circulation", SURFACE, ...FIRST_CIRCULATION, 2600),
+  createState("monitor-gas-above-shoe", { ...SURFACE, scenario: "kill-with-gas-above-shoe" }, 3600),
   createState("monitor-shut-in-check", SURFACE, ...FIRST_CIRCULATION, 4700, "Pumps off"),
   createState("monitor-second-circulation", SURFACE, ...FIRST_CIRCULATION, 4700, ...SECOND_CIRCULATION, 900),
   createState("monitor-subsea-schedule", SUBSEA, "Pumps on", 1500),
@@ -77,4 +79,9 @@ export const KILL_TRACKING_STATES: readonly ScreenState[] = [
   { name: "home-kill-in-progress", ...IN_PROGRESS, path: "/" },
   { name: "kill-sheets-kill-in-progress", ...IN_PROGRESS, path: "/wells/vertical/kill-sheets" },
   { name: "result-with-log", path: "/kill-sheets/vertical", scenario: "kill-on-changed-well" },
+  { name: "result-replaced", ...REPLACED, path: "/kill-sheets/vertical" },
+  { name: "result-old-slow-rate", ...REPLACED, path: "/kill-sheets/replacement" },
+  { name: "kill-sheets-replaced", ...REPLACED, path: "/wells/vertical/kill-sheets" },
+  { name: "monitor-replaced", ...REPLACED },
+  { name: "monitor-carried-over", ...REPLACED, path: "/kill-sheets/replacement/monitor" },
 ];

@@ -1,4 +1,4 @@
-import { printPdf } from "../browser/page-actions";
+import { printPdf, tapControl } from "../browser/page-actions";
 import type { PageOptions, Preview } from "../browser/preview";
 
 /** A PDF that is captured by `npm run screenshots` and checked by the browser tests. */
@@ -6,6 +6,8 @@ export interface PrintedDocument extends PageOptions {
   readonly name: string;
   readonly buttonLabel: string;
   readonly pageCount: number;
+  /** The kill method that is selected before printing. */
+  readonly methodLabel?: string;
 }
 
 const KILL_SHEET = { scenario: "kill-sheets", buttonLabel: "Print", pageCount: 2 } as const;
@@ -22,9 +24,11 @@ const DOCUMENTS: readonly PrintedDocument[] = [
     path: `/kill-sheets/${name}`,
   })),
   { ...KILL_SHEET, name: "long-name", path: "/kill-sheets/subsea", hasLongNames: true },
+  { ...KILL_SHEET, name: "drillers", path: "/kill-sheets/subsea", methodLabel: "Driller’s", hasLongNames: true },
   { ...KILL_SHEET, name: "north-sea", path: "/kill-sheets/tapered", units: "northSea", hasLongNames: true },
   { ...KILL_SHEET, name: "draft", path: "/kill-sheets/vertical", scenario: "drafts" },
   { ...KILL_SHEET, name: "kill-report", path: "/kill-sheets/vertical", scenario: "kill-in-progress", pageCount: 3 },
+  { ...KILL_SHEET, name: "replaced", path: "/kill-sheets/vertical", scenario: "kill-on-replaced-sheet", pageCount: 3 },
   { ...PRE_KICK_SHEET, name: "pre-kick", scenario: "sample-wells" },
   { ...PRE_KICK_SHEET, name: "pre-kick-unprepared", scenario: "unprepared-wells" },
 ];
@@ -35,6 +39,7 @@ export const PRINTED_DOCUMENTS: readonly PrintedDocument[] = DOCUMENTS.flatMap((
 
 export async function printDocument(openScreen: Preview["openScreen"], document: PrintedDocument): Promise<Buffer> {
   const page = await openScreen(document);
+  if (document.methodLabel) await tapControl(page, document.methodLabel, "radio");
   const pdf = await printPdf(page, document.buttonLabel);
   await page.close();
   return pdf;

@@ -71,6 +71,15 @@ export const WELL_STATES: readonly ScreenState[] = [
   },
   { name: "geometry-add-station", ...GEOMETRY, prepare: (page) => tapControl(page, "Add survey station") },
   { name: "geometry-update-depth", ...GEOMETRY, prepare: (page) => tapControl(page, /^Update depth/) },
+  {
+    name: "geometry-shallower-depth",
+    ...GEOMETRY,
+    units: "field",
+    prepare: async (page) => {
+      await tapControl(page, /^Update depth/);
+      await fillFields(page, { "Bit MD": "9000", "Bit TVD": "9000" });
+    },
+  },
   { name: "volumes", ...VOLUMES },
   { name: "volumes-subsea", ...VOLUMES, path: "/wells/subsea/volumes" },
   { name: "volumes-incomplete", ...VOLUMES, scenario: "geometry-issues" },

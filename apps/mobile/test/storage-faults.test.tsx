@@ -50,6 +50,15 @@ async function pressTwice(name) {
 }
 
 describe("a read that fails", () => {
+  test("promises a kill sheet only for a well that opens", async () => {
+    const services = createSeededServices(THREE_WELLS);
+    services.store.failNextRead("wells");
+
+    await launchApp(services);
+
+    expect(screen.getByText(/calculators still work, and any well that opens can still print/)).toBeOnTheScreen();
+  });
+
   test("cannot lead to a save that replaces the stored wells", async () => {
     const services = createSeededServices(THREE_WELLS);
     services.store.failNextRead("wells");

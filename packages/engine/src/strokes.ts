@@ -1,3 +1,5 @@
+export const MILLISECONDS_PER_MINUTE = 60_000;
+
 interface StrokesInput {
   readonly volume: number;
   readonly outputPerStroke: number;

@@ -1,10 +1,9 @@
-import { Caption, Card, Drawing, useCardContentWidth, type DrawingShape } from "@standpipe/ui";
+import { Caption, Drawing, type DrawingShape } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { LabeledChart, LabeledSeries } from "../presentation/chart/labeled-chart";
-import { drawLineChart } from "../presentation/chart/line-chart";
+import { LineChartCard } from "./line-chart-card";
 
-const CHART_HEIGHT = 192;
 const SWATCH_SIZE = { width: 20, height: 10 } as const;
 
 function drawSwatch({ color, style }: LabeledSeries): DrawingShape {
@@ -19,10 +18,8 @@ interface ChartCardProps {
 
 /** A full-width chart with its legend. */
 export function ChartCard({ chart }: ChartCardProps): ReactElement {
-  const width = useCardContentWidth();
   return (
-    <Card>
-      <Drawing {...drawLineChart({ ...chart, width, height: CHART_HEIGHT })} summary={chart.summary} />
+    <LineChartCard chart={chart} summary={chart.summary}>
       <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1 px-1">
         {chart.series.map((series) => (
           <View key={series.label} className="flex-row items-center gap-1.5">
@@ -31,6 +28,6 @@ export function ChartCard({ chart }: ChartCardProps): ReactElement {
           </View>
         ))}
       </View>
-    </Card>
+    </LineChartCard>
   );
 }

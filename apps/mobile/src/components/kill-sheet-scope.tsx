@@ -2,8 +2,9 @@ import { calculateKillSheet, type KillSheetResults, type SnapshotChange } from "
 import { useRequiredContext } from "@standpipe/ui";
 import { useLocalSearchParams } from "expo-router";
 import { createContext, useMemo, type PropsWithChildren, type ReactElement } from "react";
+import type { SheetData } from "../presentation/kill-sheet/sheet-data";
 import { useCollection } from "../state/app-store-context";
-import { listKillSheetChanges, type KillSheetEntry } from "../state/kill-sheets";
+import { findReplacementId, listKillSheetChanges, type KillSheetEntry } from "../state/kill-sheets";
 import { useKillLog } from "../state/use-kill-logs";
 import { useKillSheetEntries } from "../state/use-kill-sheet-entries";
 import { useWell } from "../state/use-wells";
@@ -16,10 +17,16 @@ export interface RouteKillSheet extends KillSheetEntry {
   /** The well as it is now. The sheet's figures come from `sheet.snapshot`. */
   readonly well: Well;
   readonly results: KillSheetResults;
+  /** What the figures, tables and warnings are made from. */
+  readonly data: SheetData;
   /** Not empty for a draft. */
   readonly changes: readonly SnapshotChange[];
   /** A sheet with a log is a record, and is never rewritten. */
   readonly log?: KillLog;
+  /** The log of the sheet that this one replaces. */
+  readonly previousLog?: KillLog;
+  /** The id of the newest sheet that replaces this one. */
+  readonly replacementId?: string;
 }
 
 const RouteKillSheetContext = createContext<RouteKillSheet | undefined>(undefined);
@@ -29,18 +36,33 @@ function useKillSheetResults(sheet: KillSheet | undefined): KillSheetResults | u
   return result?.ok ? result.value : undefined;
 }
 
+function createSheetData(sheet: KillSheet, results: KillSheetResults): SheetData {
+  return { well: sheet.snapshot, input: sheet, results, slowRateExpiryCause: sheet.slowRateExpiryCause };
+}
+
 /** Provides the kill sheet that the route's `sheetId` names, or shows the not-found screen. */
 export function KillSheetScope({ children }: PropsWithChildren): ReactElement {
   const { sheetId } = useLocalSearchParams<{ sheetId: string }>();
-  const entry = useKillSheetEntries().find(({ sheet }) => sheet.id === sheetId);
+  const entries = useKillSheetEntries();
+  const entry = entries.find(({ sheet }) => sheet.id === sheetId);
   const sheet = entry?.sheet;
   const well = useWell(sheet?.wellId);
   const pumps = useCollection("pumps");
   const results = useKillSheetResults(sheet);
   const log = useKillLog(sheetId);
+  const previousLog = useKillLog(sheet?.previousSheetId);
   if (!entry || !well || !results) return <NotFoundScreen />;
 
-  const value = { ...entry, well, results, log, changes: listKillSheetChanges(entry, well, pumps) };
+  const value = {
+    ...entry,
+    well,
+    results,
+    data: createSheetData(entry.sheet, results),
+    changes: listKillSheetChanges(entry, well, pumps),
+    log,
+    previousLog,
+    replacementId: findReplacementId(entries, sheetId),
+  };
   return <RouteKillSheetContext value={value}>{children}</RouteKillSheetContext>;
 }
 

@@ -50,15 +50,15 @@ export function describeUnsavedLog(error: WriteError): Message {
 /** Returns what the user must know about the data that was loaded, if anything. */
 export function describeStorageCondition({
   suspensionCause,
-  damagedCollections,
+  corruptCollections,
 }: StorageCondition): Message | undefined {
   if (suspensionCause)
     return {
       title: "Saving is paused",
-      detail: `${SUSPENSION_DETAILS[suspensionCause]} You can still calculate and print.`,
+      detail: `${SUSPENSION_DETAILS[suspensionCause]} The calculators still work, and any well that opens can still print a kill sheet.`,
     };
-  if (damagedCollections.length === 0) return undefined;
-  const labels = damagedCollections.map(({ name }) => COLLECTION_TEXTS[name].label);
+  if (corruptCollections.length === 0) return undefined;
+  const labels = corruptCollections.map(({ name }) => COLLECTION_TEXTS[name].label);
   return {
     title: "Some saved data is damaged",
     detail: `Some ${formatList(labels)} could not be opened. Check what is missing. A copy of the damaged data stays on this phone.`,

@@ -1,11 +1,10 @@
+import { MILLISECONDS_PER_MINUTE } from "@standpipe/engine";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
-const ONE_MINUTE_MILLISECONDS = 60_000;
-
 /** Returns "just now" or "2 hours ago". */
 export function formatAge(isoTime: string, currentTimestamp: number): string {
-  if (currentTimestamp - Date.parse(isoTime) < ONE_MINUTE_MILLISECONDS) return "just now";
+  if (currentTimestamp - Date.parse(isoTime) < MILLISECONDS_PER_MINUTE) return "just now";
   return formatDistanceStrict(isoTime, currentTimestamp, { addSuffix: true, roundingMethod: "trunc" });
 }
 

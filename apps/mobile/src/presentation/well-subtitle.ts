@@ -1,5 +1,6 @@
 import { findUnitPresetName, type DisplaySettings, type WellModel } from "@standpipe/engine";
 import { BOP_TYPE_LABELS, UNIT_SYSTEM_LABELS } from "./labels";
+import { formatClockTime } from "./time-formats";
 
 const DISPLAY_NAMES = { field: "field", metric: "metric", northSea: "North Sea units", custom: "your units" } as const;
 
@@ -8,4 +9,9 @@ export function formatWellSubtitle({ bopType, unitSystem }: WellModel, { units }
   const presetName = findUnitPresetName(units) ?? "custom";
   const suffix = presetName === unitSystem ? "" : `, shown in ${DISPLAY_NAMES[presetName]}`;
   return `${BOP_TYPE_LABELS[bopType]} · ${UNIT_SYSTEM_LABELS[unitSystem]} units${suffix}`;
+}
+
+/** Returns "Redbank 14 · Kick at 03:12". */
+export function formatKickSubtitle(wellName: string, kickTime: string): string {
+  return `${wellName} · Kick at ${formatClockTime(kickTime)}`;
 }

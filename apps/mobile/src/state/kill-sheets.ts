@@ -1,13 +1,16 @@
 import {
   calculateKillSheet,
+  findSlowRateExpiryCause,
   listSnapshotChanges,
   resolveLotEmw,
   type KillSheetError,
   type Result,
+  type SlowRateExpiryCause,
   type SnapshotChange,
 } from "@standpipe/engine";
 import { storedResultsSchema, type KillSheet } from "../storage/schemas/kill-sheet";
 import type { Pump } from "../storage/schemas/pump";
+import { findRecordedSlowRate } from "./pre-kick-data";
 import { findPump, getPumpOutput } from "./pumps";
 import { upsertRecord, type RecordUpdate } from "./record-update";
 import { extractWellModel, type Well } from "./well-assembly";
@@ -44,13 +47,39 @@ export function listKillSheetChanges(
   well: Well,
   pumps: readonly Pump[],
 ): SnapshotChange[] {
-  const calculatedWell = { ...sheet.snapshot, mudWeight: sheet.wellMudWeight };
-  // The depth and mud weight typed for an unsaved sheet have not reached the well yet.
-  const isAheadOfWell = saveStatus !== "saved" && Date.parse(well.updatedAt) <= Date.parse(sheet.updatedAt);
+  const calculatedWell = { ...sheet.snapshot, mudWeight: sheet.wellMudWeight, lotEmw: sheet.wellLotEmw };
+  // The values typed for an unsaved sheet have not reached the well yet.
+  const hasPendingWellUpdate = saveStatus !== "saved" && Date.parse(well.updatedAt) <= Date.parse(sheet.updatedAt);
+  const currentWell = hasPendingWellUpdate ? calculatedWell : { ...well, lotEmw: resolveLotEmw(well) };
   return listSnapshotChanges(
     { ...calculatedWell, outputPerStroke: sheet.outputPerStroke },
-    { ...(isAheadOfWell ? calculatedWell : well), outputPerStroke: getCurrentPumpOutput(sheet, pumps) },
+    { ...currentWell, outputPerStroke: getCurrentPumpOutput(sheet, pumps) },
   );
+}
+
+/**
+ * Returns why the slow rate of `sheet` is old. `oldSheet` is the sheet before this edit or recalculation: its
+ * conditions stand in for those of a rate that the well no longer holds.
+ */
+export function findSheetExpiryCause(
+  sheet: KillSheetContent,
+  oldSheet: Omit<KillSheetContent, "sidpp">,
+  well: Well,
+  timestamp: number,
+): SlowRateExpiryCause | undefined {
+  const { snapshot, outputPerStroke, scrPressure } = sheet;
+  const current = { ...snapshot, outputPerStroke, timestamp };
+  const rate = findRecordedSlowRate(well, sheet);
+  const recorded = {
+    ...(rate ?? oldSheet.snapshot),
+    outputPerStroke: rate?.outputPerStroke ?? oldSheet.outputPerStroke ?? outputPerStroke,
+    timestamp: Date.parse(rate?.recordedAt ?? oldSheet.kickTime),
+  };
+  const expiryCause = findSlowRateExpiryCause(recorded, current, snapshot.unitSystem);
+  if (rate) return expiryCause;
+
+  const isSamePressure = scrPressure !== undefined && scrPressure === oldSheet.scrPressure;
+  return isSamePressure ? (expiryCause ?? oldSheet.slowRateExpiryCause) : undefined;
 }
 
 /** Returns the sheet on the well and the pump as they are now, with `mudWeight` as the mud weight at shut-in. */
@@ -59,26 +88,44 @@ export function rebaseKillSheet(
   well: Well,
   pumps: readonly Pump[],
   mudWeight: number,
+  timestamp: number,
 ): KillSheetContent {
-  const wellLotEmw = well.leakOffTest && resolveLotEmw(well.leakOffTest, well);
-  return {
+  const wellLotEmw = resolveLotEmw(well);
+  // A leak-off test belongs to its shoe.
+  const isLotOutdated = wellLotEmw !== sheet.wellLotEmw || hasShoeMoved(sheet.snapshot, well);
+  const content = {
     ...sheet,
     snapshot: { ...extractWellModel(well), mudWeight },
     wellMudWeight: well.mudWeight,
+    wellLotEmw,
     outputPerStroke: getCurrentPumpOutput(sheet, pumps),
-    // A leak-off test belongs to its shoe.
-    lotEmw: hasShoeMoved(sheet.snapshot, well) ? wellLotEmw : sheet.lotEmw,
+    lotEmw: isLotOutdated ? wellLotEmw : sheet.lotEmw,
   };
+  return { ...content, slowRateExpiryCause: findSheetExpiryCause(content, sheet, well, timestamp) };
+}
+
+/** Returns the id of the newest sheet that replaces this one, directly or through others. */
+export function findReplacementId(entries: readonly KillSheetEntry[], sheetId: string): string | undefined {
+  const nextId = entries.find(({ sheet }) => sheet.previousSheetId === sheetId)?.sheet.id;
+  return nextId === undefined ? undefined : (findReplacementId(entries, nextId) ?? nextId);
 }
 
 export function saveKillSheet(sheet: KillSheet): RecordUpdate {
   return ({ killSheets }) => ({ killSheets: upsertRecord(killSheets, sheet) });
 }
 
-/** The sheet is written first: a log without a sheet is never shown. */
+/**
+ * The sheet is written first: a log without a sheet is never shown. Its replacement takes over its `previousSheetId`,
+ * so that an older sheet stays replaced.
+ */
 export function deleteKillSheet(sheetId: string): RecordUpdate {
-  return ({ killSheets, killLogs }) => ({
-    killSheets: killSheets.filter(({ id }) => id !== sheetId),
-    killLogs: killLogs.filter(({ id }) => id !== sheetId),
-  });
+  return ({ killSheets, killLogs }) => {
+    const previousSheetId = killSheets.find(({ id }) => id === sheetId)?.previousSheetId;
+    return {
+      killSheets: killSheets
+        .filter(({ id }) => id !== sheetId)
+        .map((sheet) => (sheet.previousSheetId === sheetId ? { ...sheet, previousSheetId } : sheet)),
+      killLogs: killLogs.filter(({ id }) => id !== sheetId),
+    };
+  };
 }

@@ -30,6 +30,19 @@ export function listSlowRates({ slowRates }: Well, pumps: readonly Pump[]): Slow
   );
 }
 
+/** A rate that was recorded without a pump matches any pump. */
+export function listPumpRates({ slowRates }: Well, pumpId: string | undefined): SlowRate[] {
+  return slowRates.filter((rate) => rate.pumpId === undefined || rate.pumpId === pumpId);
+}
+
+/** Returns the well's record of the rate that a sheet or its form holds. */
+export function findRecordedSlowRate(
+  well: Well,
+  { pumpId, scrPressure, scrSpm }: Partial<SlowRateReading>,
+): SlowRate | undefined {
+  return listPumpRates(well, pumpId).find((rate) => rate.scrPressure === scrPressure && rate.scrSpm === scrSpm);
+}
+
 export function findExpiryCause(
   slowRate: SlowRate,
   { mdBit, mudWeight, unitSystem }: WellModel,
@@ -58,7 +71,7 @@ export function recordSlowRate(well: Well, reading: SlowRateReading, recordedAt:
 
 /** Selects the slowest rate that is current, on the well's own pump if it has one. Failing that, the newest rate. */
 export function selectPreKickData(well: Well, pumps: readonly Pump[], timestamp: number): PreKickSelection {
-  const { leakOffTest, chokeLineId, chokeLineLength, surfaceLineVolume, activePitVolume } = well;
+  const { chokeLineId, chokeLineLength, surfaceLineVolume, activePitVolume } = well;
   const slowRates = listSlowRates(well, pumps);
   const currentRates = slowRates.filter((rate) => !findExpiryCause(rate, well, pumps, timestamp));
   const slowRate =
@@ -75,7 +88,7 @@ export function selectPreKickData(well: Well, pumps: readonly Pump[], timestamp:
       scrPressure: slowRate?.scrPressure,
       scrSpm: slowRate?.scrSpm,
       chokeLineFriction: slowRate?.chokeLineFriction,
-      lotEmw: leakOffTest && resolveLotEmw(leakOffTest, well),
+      lotEmw: resolveLotEmw(well),
       chokeLineId,
       chokeLineLength,
       surfaceLineVolume,

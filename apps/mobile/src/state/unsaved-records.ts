@@ -1,4 +1,5 @@
 import type { WriteError } from "../storage/record-writer";
+import type { KillLog } from "../storage/schemas/kill-log";
 import type { AppState, AppStore, UnsavedKillLog, UnsavedKillSheet } from "./app-store";
 import { saveKillLog } from "./kill-logs";
 import { saveKillSheet } from "./kill-sheets";
@@ -44,4 +45,10 @@ export async function writeUnsavedRecords(appStore: AppStore, sheetId: string): 
   if (logEntry && findUnsavedLog(appStore.getState(), sheetId)?.log === logEntry.log)
     setUnsavedLog(appStore, sheetId, error && { ...logEntry, error });
   return error;
+}
+
+/** Puts `log` into effect in memory, and then writes it. Resolves to undefined on success. */
+export function commitKillLog(appStore: AppStore, log: KillLog): Promise<WriteError | undefined> {
+  setUnsavedLog(appStore, log.id, { ...findUnsavedLog(appStore.getState(), log.id), log });
+  return writeUnsavedRecords(appStore, log.id);
 }

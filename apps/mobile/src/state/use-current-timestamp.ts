@@ -1,8 +1,7 @@
+import { MILLISECONDS_PER_MINUTE } from "@standpipe/engine";
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 import { useServices } from "../services/services";
-
-const ONE_MINUTE_MILLISECONDS = 60_000;
 
 /** Calls `onTick` at each interval, and with the new status when the app enters or leaves the foreground. */
 export function useClockTick(intervalMilliseconds: number, onTick: (appStatus?: AppStateStatus) => void): void {
@@ -19,7 +18,7 @@ export function useClockTick(intervalMilliseconds: number, onTick: (appStatus?: 
 }
 
 /** Returns the current time, refreshed at each interval and when the app returns to the foreground. */
-export function useCurrentTimestamp(intervalMilliseconds: number = ONE_MINUTE_MILLISECONDS): number {
+export function useCurrentTimestamp(intervalMilliseconds: number = MILLISECONDS_PER_MINUTE): number {
   const { getTimestamp } = useServices();
   const [timestamp, setTimestamp] = useState(getTimestamp);
   useClockTick(intervalMilliseconds, () => setTimestamp(getTimestamp()));

@@ -15,14 +15,14 @@ import { useDisplaySettings } from "./use-settings";
 interface KillSheetActions {
   /**
    * Calculates a sheet, makes it available at once, and saves it in the background together with `wellUpdate`.
-   * A sheet with a log is a record, so its new content becomes a sheet with a new id.
+   * A sheet with a log is a record, so its new content becomes a sheet with a new id, which replaces it.
    * Returns undefined, after a toast, if it cannot be calculated.
    */
   readonly commitSheet: (content: KillSheetContent, wellUpdate?: RecordUpdate) => KillSheet | undefined;
   /** Writes an unsaved sheet and its log as they are, and shows a toast on failure. */
   readonly saveSheet: (sheetId: string) => Promise<void>;
-  /** Resolves to whether the sheet was deleted. */
-  readonly confirmSheetDeletion: (sheetId: string) => Promise<boolean>;
+  /** `onConfirmed` runs before the write, so that a screen of the sheet can close while the sheet exists. */
+  readonly confirmSheetDeletion: (sheetId: string, onConfirmed: () => void) => Promise<void>;
 }
 
 const DELETION_PROMPT = { title: "Delete this kill sheet?", detail: "This cannot be undone.", confirmLabel: "Delete" };
@@ -37,7 +37,7 @@ export function useKillSheetActions(): KillSheetActions {
   const display = useDisplaySettings();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const { confirmDeletion } = useRecordUpdates();
+  const { applyDeletion } = useRecordUpdates();
 
   function hasKillLog(sheetId: string): boolean {
     return findKillLog(appStore.getState(), sheetId) !== undefined;
@@ -52,8 +52,13 @@ export function useKillSheetActions(): KillSheetActions {
     saveSheet,
 
     commitSheet: (content, wellUpdate) => {
-      const id = hasKillLog(content.id) ? generateId() : content.id;
-      const result = calculateKillSheetRecord({ ...content, id }, new Date(getTimestamp()).toISOString());
+      const { id, previousSheetId } = hasKillLog(content.id)
+        ? { id: generateId(), previousSheetId: content.id }
+        : content;
+      const result = calculateKillSheetRecord(
+        { ...content, id, previousSheetId },
+        new Date(getTimestamp()).toISOString(),
+      );
       if (!result.ok) {
         const formatter = createQuantityFormatter(content.snapshot.unitSystem, display);
         showToast({
@@ -72,17 +77,13 @@ export function useKillSheetActions(): KillSheetActions {
       return result.value;
     },
 
-    confirmSheetDeletion: async (sheetId) => {
-      const prompt = hasKillLog(sheetId) ? LOGGED_DELETION_PROMPT : DELETION_PROMPT;
+    confirmSheetDeletion: async (sheetId, onConfirmed) => {
+      if (!(await requestConfirmation(hasKillLog(sheetId) ? LOGGED_DELETION_PROMPT : DELETION_PROMPT))) return;
+      onConfirmed();
       const isStored = appStore.getState().records.killSheets.some(({ id }) => id === sheetId);
-      const isDeleted = await (isStored
-        ? confirmDeletion(prompt, deleteKillSheet(sheetId))
-        : requestConfirmation(prompt));
-      if (isDeleted) {
-        setUnsavedSheet(appStore, sheetId, undefined);
-        setUnsavedLog(appStore, sheetId, undefined);
-      }
-      return isDeleted;
+      if (isStored && !(await applyDeletion(deleteKillSheet(sheetId)))) return;
+      setUnsavedSheet(appStore, sheetId, undefined);
+      setUnsavedLog(appStore, sheetId, undefined);
     },
   };
 }

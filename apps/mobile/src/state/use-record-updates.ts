@@ -8,9 +8,11 @@ interface DeletionPrompt {
   readonly detail: string;
 }
 
-/** Both functions show a toast if the write fails, and resolve to whether the update was stored. */
+/** Each function shows a toast if the write fails, and resolves to whether the update was stored. */
 interface RecordUpdates {
   readonly saveUpdate: (update: RecordUpdate) => Promise<boolean>;
+  /** For a deletion that the user has confirmed. */
+  readonly applyDeletion: (update: RecordUpdate) => Promise<boolean>;
   /** Asks for confirmation first. */
   readonly confirmDeletion: (prompt: DeletionPrompt, update: RecordUpdate) => Promise<boolean>;
 }
@@ -26,9 +28,14 @@ export function useRecordUpdates(): RecordUpdates {
     return error === undefined;
   }
 
+  function applyDeletion(update: RecordUpdate): Promise<boolean> {
+    return applyAndReport(update, "Could not delete");
+  }
+
   return {
+    applyDeletion,
     saveUpdate: (update) => applyAndReport(update, "Could not save"),
     confirmDeletion: async (prompt, update) =>
-      (await requestConfirmation({ ...prompt, confirmLabel: "Delete" })) && applyAndReport(update, "Could not delete"),
+      (await requestConfirmation({ ...prompt, confirmLabel: "Delete" })) && applyDeletion(update),
   };
 }

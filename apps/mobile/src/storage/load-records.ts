@@ -13,7 +13,7 @@ import type { Store } from "./store";
 export type SuspensionCause = "readFailed" | "newerFormat";
 
 /** A collection with bad JSON or a rejected record. */
-interface DamagedCollection {
+interface CorruptCollection {
   readonly name: CollectionName;
   readonly rawText: string;
 }
@@ -21,7 +21,7 @@ interface DamagedCollection {
 export interface StorageCondition {
   readonly hasFormatVersion: boolean;
   readonly suspensionCause?: SuspensionCause;
-  readonly damagedCollections: readonly DamagedCollection[];
+  readonly corruptCollections: readonly CorruptCollection[];
 }
 
 export interface LoadResult {
@@ -32,13 +32,13 @@ export interface LoadResult {
 interface LoadedCollection {
   readonly name: CollectionName;
   readonly items: readonly unknown[];
-  readonly damage?: DamagedCollection;
+  readonly corruption?: CorruptCollection;
   readonly hasReadFailed?: boolean;
 }
 
 export const EMPTY_LOAD_RESULT: LoadResult = {
   records: EMPTY_RECORDS,
-  condition: { hasFormatVersion: false, damagedCollections: [] },
+  condition: { hasFormatVersion: false, corruptCollections: [] },
 };
 
 /** Resolves to undefined if the read fails. It is not retried: on iOS a second read returns null. */
@@ -63,7 +63,7 @@ async function loadCollection(store: Store, name: CollectionName): Promise<Loade
 
   const rawItems = parseJsonArray(rawText);
   const items = (rawItems ?? []).map((item) => schema.safeParse(item).data).filter((item) => item !== undefined);
-  return { name, items, damage: items.length === rawItems?.length ? undefined : { name, rawText } };
+  return { name, items, corruption: items.length === rawItems?.length ? undefined : { name, rawText } };
 }
 
 /** Reads and validates every collection. It never rejects, and writes nothing. */
@@ -80,7 +80,7 @@ export async function loadRecords(store: Store): Promise<LoadResult> {
     condition: {
       hasFormatVersion: Number(versionText) === FORMAT_VERSION,
       suspensionCause: hasReadFailed ? "readFailed" : undefined,
-      damagedCollections: collections.flatMap(({ damage }) => damage ?? []),
+      corruptCollections: collections.flatMap(({ corruption }) => corruption ?? []),
     },
   };
 }

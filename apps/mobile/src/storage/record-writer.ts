@@ -30,12 +30,12 @@ export function createRecordWriter(store: Store, condition: StorageCondition, ge
   /** Values by key that must be stored before any record is. */
   const prerequisiteValues = new Map<string, string>();
   if (!condition.hasFormatVersion) prerequisiteValues.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
-  for (const { name, rawText } of condition.damagedCollections) {
+  for (const { name, rawText } of condition.corruptCollections) {
     prerequisiteValues.set(`recovery.${COLLECTIONS[name].key}.${generateId()}`, rawText);
   }
 
-  /** Collections whose stored text differs from memory: damaged ones, and those of an interrupted write. */
-  const divergedNames = new Set(condition.damagedCollections.map(({ name }) => name));
+  /** Collections whose stored text differs from memory: corrupt ones, and those of an interrupted write. */
+  const divergedNames = new Set(condition.corruptCollections.map(({ name }) => name));
 
   async function synchronizeStore(records: Records): Promise<void> {
     for (const [key, value] of [...prerequisiteValues]) {

@@ -31,9 +31,9 @@ type PartialInput<Parameter extends string> = Readonly<Partial<Record<Parameter,
 function checkRule<Parameter extends string>(
   parameter: Parameter,
   code: CalculatorErrorCode,
-  isBroken: boolean,
+  isViolated: boolean,
 ): CalculatorError<Parameter>[] {
-  return isBroken ? [{ code, parameter }] : [];
+  return isViolated ? [{ code, parameter }] : [];
 }
 
 function isAbove(value: number | undefined, limit: number | undefined): boolean {

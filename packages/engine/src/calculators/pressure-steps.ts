@@ -30,9 +30,6 @@ export interface PressureStep {
 const VOLUMETRIC_STEP_COUNT = 10;
 const MAXIMUM_LUBRICATION_STEP_COUNT = 20;
 
-/** Covers floating-point error, so that a pressure equal to MAASP is flagged. */
-const MAASP_TOLERANCE = 1e-6;
-
 /**
  * Returns the mud volume whose hydrostatic pressure in the annulus is `pressureStep`:
  * pressureStep * annularCapacity / (hydrostaticFactor * mudWeight). Values are in `unitSystem` units.
@@ -71,8 +68,4 @@ export function listLubricationSteps(input: PressureStepsInput): PressureStep[] 
       totalVolume: (isFinal ? exactStepCount : stepNumber) * stepVolume,
     };
   });
-}
-
-export function hasReachedMaasp({ peakPressure }: PressureStep, maasp: number): boolean {
-  return peakPressure >= maasp - MAASP_TOLERANCE;
 }

@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, type Result } from "../result";
 import type { WellModel } from "../well-model";
 import { findIntroducedClearanceError, type ClearanceError } from "./clearance";
-import { findDeepestSection, isDeeper, isSameDepth } from "./depths";
+import { findDeepestSection, getHoleDepth, isDeeper, isSameDepth } from "./depths";
 import { validateWellDepths, type DepthError } from "./geometry-validation";
 import { isCasedOff, resizeHoleSection } from "./hole-edits";
 import { fitTopPipe } from "./string-edits";
@@ -18,12 +18,22 @@ export function moveOpenHoleBottom<Well extends WellModel>(well: Well, mdBit: nu
   return followsBit ? resizeHoleSection(well, openHole, { bottomMd: mdBit }) : well;
 }
 
-/** Moves the bit, the bottom of the open hole and the top pipe together. */
+/** Why a bit that was on bottom is shallower: it was pulled up the hole, or the hole's depth was wrong. */
+export type ShallowerBitCause = "pulledOffBottom" | "depthCorrected";
+
+/** Returns whether the hole would become shallower if its bottom followed the bit to `mdBit`. */
+export function canShortenHole(well: WellModel, mdBit: number): boolean {
+  return isDeeper(getHoleDepth(well), getHoleDepth(moveOpenHoleBottom(well, mdBit)));
+}
+
+/** Moves the bit and the top pipe, and the bottom of the open hole unless the bit was pulled off it. */
 export function updateBitDepth<Well extends WellModel>(
   well: Well,
   { mdBit, tvdBit }: BitDepth,
+  shallowerBitCause: ShallowerBitCause = "depthCorrected",
 ): Result<Well, BitDepthError> {
-  const movedWell = { ...moveOpenHoleBottom(well, mdBit), mdBit, tvdBit };
+  const keepsHole = shallowerBitCause === "pulledOffBottom" && canShortenHole(well, mdBit);
+  const movedWell = { ...(keepsHole ? well : moveOpenHoleBottom(well, mdBit)), mdBit, tvdBit };
   const depthErrors = validateWellDepths(movedWell);
   if (depthErrors.length > 0) return createFailure(...depthErrors);
 

@@ -38,6 +38,10 @@ export function createKillPlan(
   return createSuccess({ ...circulation, method, spm: scrSpm, stages });
 }
 
+export function getFirstStageName({ stages }: KillPlan): KillStageName {
+  return stages[0]?.name ?? "killCirculation";
+}
+
 export function getKillStage({ stages }: KillPlan, stageName: KillStageName): KillStage {
   const stage = stages.find(({ name }) => name === stageName);
   if (!stage) throw new Error(`stageName must name a stage of the plan, received ${stageName}`);

@@ -1,8 +1,18 @@
+import type { KillMethod } from "../kill-sheet";
+import { MILLISECONDS_PER_MINUTE } from "../strokes";
 import { roundToStep } from "../units";
-import { getKillStage, type KillPlan, type KillPosition } from "./kill-plan";
+import { getFirstStageName, getKillStage, type KillPlan, type KillPosition } from "./kill-plan";
 import type { MonitorClock } from "./monitor-clock";
 
-export const KILL_EVENT_KINDS = ["pumpsOn", "pumpsOff", "strokesSet", "stageStarted", "ended", "resumed"] as const;
+export const KILL_EVENT_KINDS = [
+  "pumpsOn",
+  "pumpsOff",
+  "strokesSet",
+  "stageStarted",
+  "ended",
+  "resumed",
+  "carriedOver",
+] as const;
 export type KillEventKind = (typeof KILL_EVENT_KINDS)[number];
 
 export interface PumpState extends KillPosition {
@@ -25,11 +35,11 @@ export type KillAction =
   | { readonly kind: "pumpsOn" | "pumpsOff" | "ended" | "resumed" }
   | { readonly kind: "strokesSet" | "stageStarted"; readonly position: KillPosition };
 
-const MINUTE_MILLISECONDS = 60_000;
+const PUMPING_EVENT_KINDS: readonly KillEventKind[] = ["pumpsOn", "pumpsOff", "strokesSet", "stageStarted"];
 
 /** A clock that was set backwards gives 0. */
 function calculateMinutesBetween(startTimestamp: number, endTimestamp: number): number {
-  return Math.max(endTimestamp - startTimestamp, 0) / MINUTE_MILLISECONDS;
+  return Math.max(endTimestamp - startTimestamp, 0) / MILLISECONDS_PER_MINUTE;
 }
 
 /** The counter is zeroed, with the pump running, when kill mud has filled the surface line. */
@@ -43,10 +53,7 @@ function normalizePosition(plan: KillPlan, { stageName, strokes }: KillPosition)
 /** Returns the last event's count, plus the whole strokes at kill rate since then if the pumps are on. */
 export function readStrokeCounter(plan: KillPlan, events: readonly KillEvent[], clock: MonitorClock): StrokeCounter {
   const lastEvent = events.at(-1);
-  if (!lastEvent) {
-    const stageName = plan.stages[0]?.name ?? "killCirculation";
-    return { stageName, strokes: 0, isPumping: false, needsRigCounter: false };
-  }
+  if (!lastEvent) return { stageName: getFirstStageName(plan), strokes: 0, isPumping: false, needsRigCounter: false };
 
   const { stageName, isPumping } = lastEvent;
   const pumpingMinutes = isPumping ? calculateMinutesBetween(lastEvent.timestamp, clock.timestamp) : 0;
@@ -70,6 +77,27 @@ export function createKillEvent(
   return "position" in action
     ? { ...event, ...normalizePosition(plan, action.position), needsRigCounter: false }
     : { ...event, isPumping: action.kind === "pumpsOn" };
+}
+
+export function hasPumpingBegun(events: readonly KillEvent[]): boolean {
+  return events.some(({ kind }) => PUMPING_EVENT_KINDS.includes(kind));
+}
+
+/**
+ * Returns the events with which a replacement sheet's log starts: the last state of the replaced sheet's counter,
+ * which the rig's counter must confirm, or none if nothing was pumped. Another method starts in its first stage.
+ */
+export function listCarriedOverEvents(
+  plan: KillPlan,
+  previousMethod: KillMethod,
+  previousEvents: readonly KillEvent[],
+): KillEvent[] {
+  const lastEvent = previousEvents.at(-1);
+  if (!lastEvent || !(hasPumpingBegun(previousEvents) || lastEvent.needsRigCounter)) return [];
+
+  const sameStageName = plan.stages.find(({ name }) => name === lastEvent.stageName)?.name ?? "killCirculation";
+  const stageName = plan.method === previousMethod ? sameStageName : getFirstStageName(plan);
+  return [{ ...lastEvent, kind: "carriedOver", stageName, needsRigCounter: true }];
 }
 
 export function hasKillEnded(events: readonly KillEvent[]): boolean {

@@ -1,6 +1,7 @@
 import { getHoleDepth, isDeeper, listGeometryWarnings } from "../geometry";
 import type { WellModel } from "../well-model";
 import type { KillSheetInput } from "./kill-sheet-input";
+import { hasReachedMaasp } from "./pressures";
 
 export type KillSheetWarning =
   | { readonly code: "sicpAboveMaasp"; readonly sicp: number; readonly maasp: number }
@@ -22,9 +23,6 @@ interface WarningFigures {
 /** A well whose MD exceeds its TVD by this factor needs survey stations for an accurate schedule. */
 const DEVIATED_MD_TO_TVD_RATIO = 1.05;
 
-/** Covers floating-point error, so that a SICP equal to MAASP warns. */
-const PRESSURE_TOLERANCE = 1e-6;
-
 /** Returns the warnings about the readings, most severe first. */
 export function listPressureWarnings(
   { bopType }: WellModel,
@@ -33,7 +31,7 @@ export function listPressureWarnings(
 ): KillSheetWarning[] {
   const { sidpp, sicp, lotEmw, chokeLineFriction } = input;
   const warnings: KillSheetWarning[] = [];
-  if (sicp !== undefined && maasp !== undefined && sicp >= maasp - PRESSURE_TOLERANCE)
+  if (sicp !== undefined && maasp !== undefined && hasReachedMaasp(sicp, maasp))
     warnings.push({ code: "sicpAboveMaasp", sicp, maasp });
   if (lotEmw !== undefined && kmw >= lotEmw) warnings.push({ code: "kmwAboveLot", kmw, lotEmw });
   if (sidpp === 0) warnings.push({ code: "zeroSidpp" });

@@ -8,12 +8,14 @@ const COMPARED_VALUES = [
   "waterDepth",
   "airGap",
   "mudWeight",
+  "lotEmw",
   "outputPerStroke",
 ] as const;
 const COMPARED_LISTS = ["holeSections", "stringComponents", "surveyStations"] as const;
 
 /** What a kill sheet takes from its well and its pump. */
 interface SheetBasis extends WellModel {
+  readonly lotEmw?: number;
   readonly outputPerStroke?: number;
 }
 

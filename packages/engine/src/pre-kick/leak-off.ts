@@ -14,6 +14,10 @@ export type LeakOffTest =
   | { readonly kind: "density"; readonly lotEmw: number }
   | { readonly kind: "pressure"; readonly testPressure: number; readonly testMudWeight: number };
 
+interface TestedWell extends WellModel {
+  readonly leakOffTest?: LeakOffTest;
+}
+
 /** Returns testMudWeight + testPressure / (hydrostaticFactor * shoeTvd). Values are in `unitSystem` units. */
 export function calculateExactLeakOffDensity({
   testPressure,
@@ -29,7 +33,8 @@ export function calculateLeakOffDensity(input: LeakOffPressureInput): number {
   return roundToStep(calculateExactLeakOffDensity(input), SYSTEM_CONSTANTS[input.unitSystem].densityStep, "down");
 }
 
-/** Returns the test's equivalent mud weight. A density that was entered is not rounded. */
-export function resolveLotEmw(test: LeakOffTest, { shoeTvd, unitSystem }: WellModel): number {
+/** Returns the equivalent mud weight of the well's test, if it has one. A density that was entered is not rounded. */
+export function resolveLotEmw({ leakOffTest: test, shoeTvd, unitSystem }: TestedWell): number | undefined {
+  if (!test) return undefined;
   return test.kind === "density" ? test.lotEmw : calculateLeakOffDensity({ ...test, shoeTvd, unitSystem });
 }

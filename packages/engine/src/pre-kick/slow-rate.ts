@@ -1,9 +1,10 @@
 import { isDeeper } from "../geometry";
+import { MILLISECONDS_PER_MINUTE } from "../strokes";
 import { convertQuantity, type UnitSystem } from "../units";
 
 export const MAXIMUM_SLOW_RATES_PER_PUMP = 3;
 
-const MAXIMUM_AGE_MILLISECONDS = 12 * 60 * 60 * 1000;
+const MAXIMUM_AGE_MILLISECONDS = 12 * 60 * MILLISECONDS_PER_MINUTE;
 const MAXIMUM_DEPTH_CHANGE_FT = 500;
 
 /** What a slow rate pressure depends on, in the well's unit system. */
@@ -15,7 +16,8 @@ interface SlowRateConditions {
   readonly outputPerStroke?: number;
 }
 
-export type SlowRateExpiryCause = "mudWeight" | "pumpOutput" | "depth" | "age";
+export const SLOW_RATE_EXPIRY_CAUSES = ["mudWeight", "pumpOutput", "depth", "age"] as const;
+export type SlowRateExpiryCause = (typeof SLOW_RATE_EXPIRY_CAUSES)[number];
 
 /** Returns why a slow rate taken under `recorded` is old, or undefined if it is current. */
 export function findSlowRateExpiryCause(

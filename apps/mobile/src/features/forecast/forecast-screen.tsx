@@ -4,8 +4,9 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { IncompleteSheetState } from "../../components/incomplete-sheet-state";
 import { useRouteKillSheet } from "../../components/kill-sheet-scope";
 import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
+import { ReplacedSheetNotice } from "../../components/replaced-sheet-notice";
 import { ScreenHeader } from "../../components/screen-header";
-import { formatClockTime } from "../../presentation/time-formats";
+import { formatKickSubtitle } from "../../presentation/well-subtitle";
 import { useQuantityFormatter } from "../../state/use-settings";
 import { AssumptionsRow } from "./components/assumptions-row";
 import { FluidExplorer } from "./components/fluid-explorer";
@@ -33,10 +34,11 @@ export function ForecastScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title="Forecast" subtitle={`${well.name} · Kick at ${formatClockTime(sheet.kickTime)}`} />}
+      header={<ScreenHeader title="Forecast" subtitle={formatKickSubtitle(well.name, sheet.kickTime)} />}
       footer={<CrossCheckNotice />}
     >
       <OutdatedSheetNotice />
+      <ReplacedSheetNotice />
       {result.ok ? (
         <ForecastSections sheet={sheet} forecasts={result.value} />
       ) : (

@@ -1,29 +1,32 @@
-import { createKillPlan, hasKillEnded, KILL_METHODS, type KillPlan } from "@standpipe/engine";
-import { ListCard, ListRow, Screen, SegmentedControl } from "@standpipe/ui";
-import { router, useLocalSearchParams } from "expo-router";
+import { createKillPlan, hasKillEnded, type KillPlan } from "@standpipe/engine";
+import { ListCard, ListRow, Screen } from "@standpipe/ui";
+import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { IncompleteSheetState } from "../../components/incomplete-sheet-state";
 import { useRouteKillSheet } from "../../components/kill-sheet-scope";
 import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
+import { ReplacedSheetNotice } from "../../components/replaced-sheet-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { describeMissingKillInputs } from "../../presentation/kill-sheet/missing-kill-inputs";
-import { createOptions, KILL_METHOD_LABELS } from "../../presentation/labels";
+import { KILL_METHOD_LABELS } from "../../presentation/labels";
 import { ForecastLink } from "../forecast";
 import { LivePanel } from "./components/live-panel";
 import { LogCharts, LogList } from "./components/log-sections";
+import { MethodControl } from "./components/method-control";
 import { MonitorFooter } from "./components/monitor-footer";
+import { useKillMethod, type KillMethodSelection } from "./use-kill-method";
 import { useKillMonitor } from "./use-kill-monitor";
 import { useMonitorActions } from "./use-monitor-actions";
 import { useScreenAwake } from "./use-monitor-feedback";
 
 const TITLE = "Kill Monitor";
-const METHOD_OPTIONS = createOptions(KILL_METHOD_LABELS);
 
 interface PlannedKillScreenProps {
   readonly plan: KillPlan;
+  readonly methodSelection: KillMethodSelection;
 }
 
-function PlannedKillScreen({ plan }: PlannedKillScreenProps): ReactElement {
+function PlannedKillScreen({ plan, methodSelection }: PlannedKillScreenProps): ReactElement {
   const { well, sheet, log } = useRouteKillSheet();
   const monitor = useKillMonitor(plan);
   const { confirmKillEnd } = useMonitorActions(monitor);
@@ -42,14 +45,8 @@ function PlannedKillScreen({ plan }: PlannedKillScreenProps): ReactElement {
       footer={<MonitorFooter monitor={monitor} />}
     >
       <OutdatedSheetNotice />
-      {!log && (
-        <SegmentedControl
-          label="Kill method"
-          options={METHOD_OPTIONS}
-          value={plan.method}
-          onChange={(method) => router.setParams({ method })}
-        />
-      )}
+      <ReplacedSheetNotice />
+      <MethodControl {...methodSelection} />
       <LivePanel monitor={monitor} />
       <LogCharts monitor={monitor} />
       <LogList monitor={monitor} />
@@ -67,12 +64,11 @@ function PlannedKillScreen({ plan }: PlannedKillScreenProps): ReactElement {
 }
 
 export function KillMonitorScreen(): ReactElement {
-  const { well, sheet, results, log } = useRouteKillSheet();
-  const parameters = useLocalSearchParams<{ method?: string }>();
-  // The first entry of the log fixes the method.
-  const method = log?.method ?? KILL_METHODS.find((name) => name === parameters.method) ?? "waitAndWeight";
+  const { well, sheet, results } = useRouteKillSheet();
+  const methodSelection = useKillMethod();
+  const { method } = methodSelection;
   const planResult = useMemo(() => createKillPlan(sheet.snapshot, sheet, results, method), [sheet, results, method]);
-  if (planResult.ok) return <PlannedKillScreen plan={planResult.value} />;
+  if (planResult.ok) return <PlannedKillScreen plan={planResult.value} methodSelection={methodSelection} />;
 
   return (
     <Screen header={<ScreenHeader title={TITLE} subtitle={well.name} />}>

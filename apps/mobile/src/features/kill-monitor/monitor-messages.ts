@@ -42,6 +42,7 @@ interface NextStepText {
 const START_UP_MINUTES = 2;
 
 const COUNTER_REQUEST = "The monitor was interrupted, so its count may be wrong. Set strokes from the rig’s counter.";
+const CARRIED_OVER_COUNTER_REQUEST = "Pumping began on the previous sheet. Set strokes from the rig’s counter.";
 
 /** Returns what stands in place of a scheduled pressure. */
 export function describeMonitorStatus({ monitor: { log, steps }, counter, progress }: LiveMonitorProps): MonitorStatus {
@@ -50,7 +51,10 @@ export function describeMonitorStatus({ monitor: { log, steps }, counter, progre
     return { icon: "flag-checkered", title: "Kill ended", detail: formatDateTime(lastEvent.timestamp) };
 
   const title = counter.isPumping ? "Check the counter" : "Pumps off";
-  if (counter.needsRigCounter) return { icon: "counter", title, detail: COUNTER_REQUEST, isWarning: true };
+  if (counter.needsRigCounter) {
+    const detail = lastEvent?.kind === "carriedOver" ? CARRIED_OVER_COUNTER_REQUEST : COUNTER_REQUEST;
+    return { icon: "counter", title, detail, isWarning: true };
+  }
   if (progress.stage.name === "riser" && progress.isStageComplete)
     return {
       icon: "waves-arrow-up",
@@ -104,10 +108,15 @@ export function listCurrentSteps(props: LiveMonitorProps): KillStep[] {
   return listCurrentStepNames(props).map((name) => props.monitor.steps[name]);
 }
 
-export function describeInfluxPosition({ shoeMd }: WellModel, fluids: KillFluids): string | undefined {
+/** Returns whether the well holds an influx, and all of it is above the shoe. */
+export function isInfluxAboveShoe({ shoeMd }: WellModel, fluids: KillFluids): boolean {
+  return hasInflux(fluids) && !isDeeper(fluids.gasBottomMd, shoeMd);
+}
+
+export function describeInfluxPosition(well: WellModel, fluids: KillFluids): string | undefined {
   if (!hasInflux(fluids)) return undefined;
-  if (isDeeper(fluids.gasTopMd, shoeMd)) return "Influx below shoe";
-  return isDeeper(fluids.gasBottomMd, shoeMd) ? "Influx at shoe" : "Influx above shoe";
+  if (isInfluxAboveShoe(well, fluids)) return "Influx above shoe";
+  return isDeeper(fluids.gasTopMd, well.shoeMd) ? "Influx below shoe" : "Influx at shoe";
 }
 
 /** Returns whether the forecast has the choke fully open at this count. */

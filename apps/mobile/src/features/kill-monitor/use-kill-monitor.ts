@@ -1,5 +1,6 @@
 import {
   forecastCasingPressure,
+  listCarriedOverEvents,
   type KillPlan,
   type KillProgress,
   type QuantityFormatter,
@@ -31,12 +32,12 @@ export interface LiveMonitorProps extends MonitorProps {
 }
 
 export function useKillMonitor(plan: KillPlan): KillMonitor {
-  const { sheet, results, log } = useRouteKillSheet();
+  const { sheet, data, log, previousLog } = useRouteKillSheet();
   const display = useDisplaySettings();
   const formatter = useQuantityFormatter(sheet.snapshot.unitSystem);
   const { method } = plan;
   const forecastResult = useMemo(() => forecastCasingPressure(sheet.snapshot, sheet, method), [sheet, method]);
-  const data = { well: sheet.snapshot, input: sheet, results };
+  const initialEvents = previousLog ? listCarriedOverEvents(plan, previousLog.method, previousLog.events) : [];
   const figures = createSheetFigures(data);
 
   return {
@@ -45,7 +46,7 @@ export function useKillMonitor(plan: KillPlan): KillMonitor {
     figures,
     formatter,
     steps: describeKillSteps(data, figures, display),
-    log: log ?? { id: sheet.id, wellId: sheet.wellId, method, events: [], readings: [] },
+    log: log ?? { id: sheet.id, wellId: sheet.wellId, method, events: initialEvents, readings: [] },
     forecastSamples: forecastResult.ok ? forecastResult.value.forecastSamples : undefined,
   };
 }

@@ -4,7 +4,7 @@ import { useServices } from "../../services/services";
 import { useAppStore } from "../../state/app-store-context";
 import { findKillLog } from "../../state/kill-logs";
 import { upsertRecord } from "../../state/record-update";
-import { findUnsavedLog, setUnsavedLog, writeUnsavedRecords } from "../../state/unsaved-records";
+import { commitKillLog } from "../../state/unsaved-records";
 import type { WriteError } from "../../storage/record-writer";
 import type { KillLog, KillReading } from "../../storage/schemas/kill-log";
 import type { KillMonitor } from "./use-kill-monitor";
@@ -21,8 +21,8 @@ interface MonitorActions {
   readonly logAction: (action: KillAction) => void;
   readonly confirmKillEnd: () => Promise<void>;
   readonly createBlankReading: () => BlankReading;
-  /** Resolves to undefined if the log was stored. */
-  readonly saveReading: (reading: KillReading) => Promise<WriteError | undefined>;
+  /** Logs `action` after the reading. Resolves to undefined if the log was stored. */
+  readonly saveReading: (reading: KillReading, action?: KillAction) => Promise<WriteError | undefined>;
   /** Resolves to whether the user confirmed. */
   readonly confirmReadingDeletion: (readingId: string) => Promise<boolean>;
 }
@@ -49,17 +49,20 @@ export function useMonitorActions({ plan, log: renderedLog }: KillMonitor): Moni
     return findKillLog(appStore.getState(), sheetId) ?? renderedLog;
   }
 
-  function commitLog(changes: Partial<KillLog>): Promise<WriteError | undefined> {
+  /** Writes `changes` and the event of `action` as one update. */
+  function commitLog(changes: Partial<KillLog>, action?: KillAction): Promise<WriteError | undefined> {
     const log = { ...getCurrentLog(), ...changes };
-    setUnsavedLog(appStore, sheetId, { ...findUnsavedLog(appStore.getState(), sheetId), log });
-    return writeUnsavedRecords(appStore, sheetId);
+    if (!action) return commitKillLog(appStore, log);
+
+    const clock = readMonitorClock(appStore, sheetId, getTimestamp());
+    const events = [...log.events, createKillEvent(plan, log.events, clock, action)];
+    const writeResult = commitKillLog(appStore, { ...log, events });
+    setMonitorClock(appStore, sheetId, { ...clock, hasGap: false });
+    return writeResult;
   }
 
   function logAction(action: KillAction): void {
-    const { events } = getCurrentLog();
-    const clock = readMonitorClock(appStore, sheetId, getTimestamp());
-    void commitLog({ events: [...events, createKillEvent(plan, events, clock, action)] });
-    setMonitorClock(appStore, sheetId, { ...clock, hasGap: false });
+    void commitLog({}, action);
   }
 
   return {
@@ -79,7 +82,7 @@ export function useMonitorActions({ plan, log: renderedLog }: KillMonitor): Moni
       };
     },
 
-    saveReading: (reading) => commitLog({ readings: upsertRecord(getCurrentLog().readings, reading) }),
+    saveReading: (reading, action) => commitLog({ readings: upsertRecord(getCurrentLog().readings, reading) }, action),
 
     confirmReadingDeletion: async (readingId) => {
       const isConfirmed = await requestConfirmation(READING_DELETION_PROMPT);

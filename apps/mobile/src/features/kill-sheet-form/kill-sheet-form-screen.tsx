@@ -6,7 +6,7 @@ import { FieldRow } from "../../components/form/field-row";
 import { useRouteKillSheet } from "../../components/kill-sheet-scope";
 import { ScreenHeader } from "../../components/screen-header";
 import { useRouteWell } from "../../components/well-scope";
-import { formatClockTime } from "../../presentation/time-formats";
+import { formatKickSubtitle } from "../../presentation/well-subtitle";
 import { useServices } from "../../services/services";
 import { useCollection } from "../../state/app-store-context";
 import { LiveKillMudWeight } from "./components/live-kill-mud-weight";
@@ -21,9 +21,7 @@ function KillSheetFormScreen(options: KillSheetFormOptions): ReactElement {
 
   return (
     <Screen
-      header={
-        <ScreenHeader title="Kill Sheet" subtitle={`${well.name} · Kick at ${formatClockTime(sheet.kickTime)}`} />
-      }
+      header={<ScreenHeader title="Kill Sheet" subtitle={formatKickSubtitle(well.name, sheet.kickTime)} />}
       footer={
         <View className="flex-row items-center gap-2">
           <LiveKillMudWeight form={form} tvd={sheet.snapshot.tvdBit} />
@@ -53,20 +51,20 @@ export function NewKillSheetScreen(): ReactElement {
     <KillSheetFormScreen
       well={well}
       initialSheet={initialSheet}
-      sheetStatus="new"
       onCalculated={(sheetId) => router.replace(`/kill-sheets/${sheetId}`)}
     />
   );
 }
 
 export function EditKillSheetScreen(): ReactElement {
-  const { well, sheet, changes, isStored } = useRouteKillSheet();
-  const unchangedStatus = isStored ? "current" : "new";
+  const { well, sheet, changes } = useRouteKillSheet();
+  const storedSheet = useCollection("killSheets").find(({ id }) => id === sheet.id);
   return (
     <KillSheetFormScreen
       well={well}
       initialSheet={sheet}
-      sheetStatus={changes.length > 0 ? "draft" : unchangedStatus}
+      storedSheet={storedSheet}
+      isDraft={changes.length > 0}
       onCalculated={(sheetId) => router.dismissTo(`/kill-sheets/${sheetId}`)}
     />
   );

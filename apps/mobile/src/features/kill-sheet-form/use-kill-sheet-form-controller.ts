@@ -1,25 +1,19 @@
+import { useConfirmation } from "@standpipe/ui";
 import { useState } from "react";
 import { useAppForm, useIsFormEdited } from "../../components/form/use-app-form";
 import { useDiscardGuard } from "../../components/form/use-discard-guard";
+import { useServices } from "../../services/services";
 import { useCollection } from "../../state/app-store-context";
-import type { KillSheetContent } from "../../state/kill-sheets";
+import type { SlowRateReading } from "../../state/pre-kick-data";
 import { findPump, getPumpOutput } from "../../state/pumps";
-import type { RecordUpdate } from "../../state/record-update";
 import { useKillSheetActions } from "../../state/use-kill-sheet-actions";
 import { useQuantityFormatter } from "../../state/use-settings";
 import type { Well } from "../../state/well-assembly";
 import { KILL_SHEET_FIELDS, type InitialSheet, type KillSheetForm } from "./kill-sheet-form";
-import { findSlowRateIssue } from "./recorded-slow-rates";
-import { rememberSheetInputs, updateWellIfUnchanged } from "./well-updates";
+import { createSheetSubmission, type SheetSource } from "./sheet-submission";
+import { describeUnchangedPressures } from "./slow-rate-confirmation";
 
-export interface KillSheetFormOptions {
-  readonly well: Well;
-  readonly initialSheet: InitialSheet;
-  /**
-   * What an edit also changes in the well: everything for a `new` sheet, the depth for a `current` one, so that it
-   * does not become a draft, and nothing for a `draft`.
-   */
-  readonly sheetStatus: "new" | "current" | "draft";
+export interface KillSheetFormOptions extends SheetSource {
   readonly onCalculated: (sheetId: string) => void;
 }
 
@@ -32,41 +26,42 @@ interface KillSheetFormController {
   /** The initial sheet with the selections applied. Typed values are in `form`. */
   readonly sheet: InitialSheet;
   readonly updateSelections: (selections: SheetSelections) => void;
+  /** Fills the slow rate's fields, or clears them without `rate`. */
+  readonly fillSlowRate: (rate: SlowRateReading | undefined) => void;
   readonly calculateSheet: () => Promise<void>;
 }
 
-export function useKillSheetFormController({
-  well,
-  initialSheet,
-  sheetStatus,
-  onCalculated,
-}: KillSheetFormOptions): KillSheetFormController {
+const RATE_CONFIRMATION_BUTTONS = { confirmLabel: "Yes, calculate", cancelLabel: "Keep editing", isDestructive: false };
+
+export function useKillSheetFormController({ onCalculated, ...source }: KillSheetFormOptions): KillSheetFormController {
+  const { well, initialSheet, isDraft } = source;
+  const { getTimestamp } = useServices();
+  const requestConfirmation = useConfirmation();
   const pumps = useCollection("pumps");
   const { commitSheet } = useKillSheetActions();
   const [selections, setSelections] = useState<SheetSelections>();
+  const [filledRate, setFilledRate] = useState<Partial<SlowRateReading>>(initialSheet);
   const { unitSystem, mudWeight: initialMudWeight } = initialSheet.snapshot;
   const formatter = useQuantityFormatter(unitSystem);
   const form = useAppForm({
     fields: KILL_SHEET_FIELDS,
     unitSystem,
     initialValues: { ...initialSheet, mudWeight: initialMudWeight },
-    findIssue: (values) => findSlowRateIssue(well, { ...initialSheet, ...selections, ...values }, formatter),
   });
   const disableDiscardGuard = useDiscardGuard(useIsFormEdited(form) || selections !== undefined);
 
   // A draft keeps its own pump output until a pump is picked.
-  const pump = findPump(pumps, selections?.pumpId ?? (sheetStatus === "draft" ? undefined : initialSheet.pumpId));
+  const pump = findPump(pumps, selections?.pumpId ?? (isDraft ? undefined : initialSheet.pumpId));
   const sheet = {
     ...initialSheet,
     ...selections,
     ...(pump && { pumpName: pump.name, outputPerStroke: getPumpOutput(pump, unitSystem) }),
   };
 
-  function createWellUpdate(content: KillSheetContent): RecordUpdate | undefined {
-    if (sheetStatus === "new")
-      return updateWellIfUnchanged(well, (stored, currentTime) => rememberSheetInputs(stored, content, currentTime));
-    if (sheetStatus === "draft" || !selections?.snapshot) return undefined;
-    return updateWellIfUnchanged(well, (stored) => ({ ...stored, ...content.snapshot, mudWeight: stored.mudWeight }));
+  function fillSlowRate(rate: SlowRateReading | undefined): void {
+    const values = { scrPressure: rate?.scrPressure, scrSpm: rate?.scrSpm, chokeLineFriction: rate?.chokeLineFriction };
+    form.setValues(values);
+    setFilledRate(values);
   }
 
   return {
@@ -74,15 +69,15 @@ export function useKillSheetFormController({
     well,
     sheet,
     updateSelections: (newSelections) => setSelections((oldSelections) => ({ ...oldSelections, ...newSelections })),
+    fillSlowRate,
     calculateSheet: () =>
-      form.submitValues(({ mudWeight, ...values }) => {
-        const content = {
-          ...sheet,
-          ...values,
-          snapshot: { ...sheet.snapshot, mudWeight },
-          wellMudWeight: sheetStatus === "new" ? mudWeight : sheet.wellMudWeight,
-        };
-        const calculatedSheet = commitSheet(content, createWellUpdate(content));
+      form.submitValues(async ({ mudWeight, ...values }) => {
+        const question = describeUnchangedPressures(filledRate, values, formatter);
+        if (question && !(await requestConfirmation({ ...question, ...RATE_CONFIRMATION_BUTTONS }))) return false;
+
+        const typedSheet = { ...sheet, ...values, snapshot: { ...sheet.snapshot, mudWeight } };
+        const { content, wellUpdate } = createSheetSubmission(source, typedSheet, getTimestamp());
+        const calculatedSheet = commitSheet(content, wellUpdate);
         if (!calculatedSheet) return false;
         disableDiscardGuard();
         onCalculated(calculatedSheet.id);

@@ -4,6 +4,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { KickButton } from "../../components/kick-button";
 import { StorageNotice } from "../../components/storage-notice";
 import { useRouteWell } from "../../components/well-scope";
+import { findReplacementId } from "../../state/kill-sheets";
 import { useKillSheetEntries } from "../../state/use-kill-sheet-entries";
 import { PreKickSections, ReadinessNotice } from "../pre-kick";
 import { KillSheetListItem } from "./components/kill-sheet-list-item";
@@ -26,7 +27,12 @@ export function KillSheetsScreen(): ReactElement {
       <Section title="Kill sheets">
         <ListCard>
           {entries.map((entry) => (
-            <KillSheetListItem key={entry.sheet.id} entry={entry} well={well} />
+            <KillSheetListItem
+              key={entry.sheet.id}
+              entry={entry}
+              isReplaced={findReplacementId(entries, entry.sheet.id) !== undefined}
+              well={well}
+            />
           ))}
           {entries.length === 0 && (
             <ListRow title="No kill sheets yet" description="Tap Kick once the well is shut in." />

@@ -19,7 +19,7 @@ interface ValueChange {
   readonly newValue?: number;
 }
 
-export function describeValueChange(
+function describeValueChange(
   { property, oldValue, newValue }: ValueChange,
   { formatText }: QuantityFormatter,
 ): ChangeDescription {

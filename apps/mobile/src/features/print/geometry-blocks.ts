@@ -1,6 +1,6 @@
 import type { QuantityFormatter, WellModel } from "@standpipe/engine";
 import { HOLE_SECTION_LABELS, STRING_COMPONENT_LABELS } from "../../presentation/labels";
-import { createColumnsBlock, createTableBlocks, type ReportBlock } from "./report-blocks";
+import { createTableBlocks, pairBlocks, type ReportBlock } from "./report-blocks";
 
 export function createGeometryBlocks(
   well: WellModel,
@@ -47,8 +47,5 @@ export function createGeometryBlocks(
     })),
   });
 
-  const blocks = [...holeBlocks, ...stringBlocks, ...surveyBlocks];
-  return Array.from({ length: Math.ceil(blocks.length / 2) }, (_, rowIndex) =>
-    createColumnsBlock(blocks.slice(2 * rowIndex, 2 * rowIndex + 1), blocks.slice(2 * rowIndex + 1, 2 * rowIndex + 2)),
-  );
+  return pairBlocks([...holeBlocks, ...stringBlocks, ...surveyBlocks]);
 }

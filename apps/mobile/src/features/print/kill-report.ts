@@ -23,13 +23,7 @@ import type { KillLog, KillReading } from "../../storage/schemas/kill-log";
 import { createChartBlock } from "./chart-block";
 import { createHtml } from "./html";
 import { createKillSheetReport } from "./kill-sheet-report";
-import {
-  createColumnsBlock,
-  createRowBlocks,
-  createWarningBlock,
-  estimateRowHeight,
-  type ReportBlock,
-} from "./report-blocks";
+import { createRowBlocks, createWarningBlock, estimateRowHeight, pairBlocks, type ReportBlock } from "./report-blocks";
 import type { Report } from "./report-document";
 
 const CHART_SIZE = { width: 345, height: 200 } as const;
@@ -50,9 +44,7 @@ function createChartBlocks(source: LogChartSource, formatter: QuantityFormatter)
   const blocks = listLogCharts(source, formatter).map((chart) =>
     createChartBlock(chart.title, { ...chart, ...CHART_SIZE }),
   );
-  return blocks.flatMap((block, index) =>
-    index % 2 === 0 ? createColumnsBlock([block], blocks.slice(index + 1, index + 2)) : [],
-  );
+  return pairBlocks(blocks);
 }
 
 function formatScheduledPressure(plan: KillPlan, reading: KillReading, { formatQuantity }: QuantityFormatter): string {
@@ -99,7 +91,7 @@ function createLogBlocks({ plan, log }: LogChartSource, formatter: QuantityForma
 
 /** Returns the kill sheet followed by its log. A sheet with a log is a record, so it is never marked as a draft. */
 export function createKillReport(routeSheet: RouteKillSheet, log: KillLog, display: DisplaySettings): Report {
-  const { sheet, results, changes } = routeSheet;
+  const { sheet, results, changes, replacementId } = routeSheet;
   const sheetReport = createKillSheetReport({ ...routeSheet, changes: [] }, log.method, display);
   const planResult = createKillPlan(sheet.snapshot, sheet, results, log.method);
   if (!planResult.ok) return sheetReport;
@@ -108,13 +100,15 @@ export function createKillReport(routeSheet: RouteKillSheet, log: KillLog, displ
   const forecastSamples = forecastResult.ok ? forecastResult.value.forecastSamples : undefined;
   const source = { plan: planResult.value, log, forecastSamples };
   const formatter = createQuantityFormatter(sheet.snapshot.unitSystem, display);
+  const isReplaced = replacementId !== undefined;
+  const isInProgress = !isReplaced && !hasKillEnded(log.events);
   const [firstPart = [], ...laterParts] = sheetReport.parts;
   return {
     ...sheetReport,
     kind: "Kill report",
-    statusLabel: [!hasKillEnded(log.events) && "kill in progress", sheetReport.statusLabel].filter(Boolean).join(", "),
+    statusLabel: [isInProgress && "kill in progress", sheetReport.statusLabel].filter(Boolean).join(", "),
     parts: [
-      changes.length > 0 ? [WELL_CHANGE_BLOCK, ...firstPart] : firstPart,
+      changes.length > 0 && !isReplaced ? [WELL_CHANGE_BLOCK, ...firstPart] : firstPart,
       ...laterParts,
       [...createChartBlocks(source, formatter), LEGEND_BLOCK, ...createLogBlocks(source, formatter)],
     ],

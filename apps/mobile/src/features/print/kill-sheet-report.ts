@@ -4,6 +4,7 @@ import { listKillSteps } from "../../presentation/kill-sheet/kill-steps";
 import { createScheduleChart } from "../../presentation/kill-sheet/schedule-chart";
 import { createCheckpointTable } from "../../presentation/kill-sheet/schedule-tables";
 import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
+import { DRILLERS_SCHEDULE_MESSAGE, REPLACED_SHEET_MESSAGE } from "../../presentation/kill-sheet/sheet-notices";
 import { describeScheduleCorrection } from "../../presentation/kill-sheet/warning-messages";
 import { KILL_METHOD_LABELS } from "../../presentation/labels";
 import { formatWellSubtitle } from "../../presentation/well-subtitle";
@@ -20,7 +21,7 @@ import {
   type ReportBlock,
 } from "./report-blocks";
 import type { Report } from "./report-document";
-import { createScheduleBlocks, createSummaryBlocks, createWorkingBlocks, type PrintedSheet } from "./sheet-parts";
+import { createCalculationBlocks, createScheduleBlocks, createSummaryBlocks, type PrintedSheet } from "./sheet-parts";
 
 const CHART_SIZE = { width: 345, height: 280 } as const;
 
@@ -56,29 +57,40 @@ function createPumpingBlocks(sheet: PrintedSheet): ReportBlock[] {
   ];
 }
 
+/** The Driller's method leads with its steps, because its schedule is for reference only. */
+function createMethodBlocks(sheet: PrintedSheet, method: KillMethod): ReportBlock[] {
+  const pumpingBlocks = createPumpingBlocks(sheet);
+  const stepsBlock = createStepsBlock(sheet, method);
+  return method === "drillers"
+    ? [stepsBlock, createWarningBlock(DRILLERS_SCHEDULE_MESSAGE), ...pumpingBlocks]
+    : [...pumpingBlocks, stepsBlock];
+}
+
 export function createKillSheetReport(
-  { well, sheet, results, changes, saveStatus }: RouteKillSheet,
+  { well, sheet, data, changes, saveStatus, replacementId }: RouteKillSheet,
   method: KillMethod,
   display: DisplaySettings,
 ): Report {
-  const data = { well: sheet.snapshot, input: sheet, results };
   const printedSheet = { data, figures: createSheetFigures(data), display, pumpName: sheet.pumpName };
   const isDraft = changes.length > 0;
+  const isReplaced = replacementId !== undefined;
   return {
     kind: "Kill sheet",
     wellName: well.name,
     wellDescription: formatWellSubtitle(sheet.snapshot, display),
     timeLabel: "Kick at",
     time: sheet.kickTime,
-    statusLabel: [isDraft && "DRAFT", saveStatus === "failed" && "Not saved"].filter(Boolean).join(", "),
+    statusLabel: [isDraft && "DRAFT", isReplaced && "REPLACED", saveStatus === "failed" && "Not saved"]
+      .filter(Boolean)
+      .join(", "),
     parts: [
       [
         ...(isDraft ? [DRAFT_BLOCK] : []),
+        ...(isReplaced ? [createWarningBlock(REPLACED_SHEET_MESSAGE)] : []),
         ...createSummaryBlocks(printedSheet),
-        ...createPumpingBlocks(printedSheet),
-        createStepsBlock(printedSheet, method),
+        ...createMethodBlocks(printedSheet, method),
       ],
-      createWorkingBlocks(printedSheet),
+      createCalculationBlocks(printedSheet),
     ],
   };
 }

@@ -15,7 +15,7 @@ import type { Pump } from "../../storage/schemas/pump";
 import { createBlankFormulaBlock } from "./figure-blocks";
 import { createColumnsBlock, createTableBlocks, type ReportBlock } from "./report-blocks";
 import type { Report } from "./report-document";
-import { createScheduleBlocks, createSummaryBlocks, createWorkingBlocks } from "./sheet-parts";
+import { createCalculationBlocks, createScheduleBlocks, createSummaryBlocks } from "./sheet-parts";
 
 function createSlowRateBlocks(
   well: Well,
@@ -80,7 +80,7 @@ export function createPreKickReport(
         ]),
         ...createSlowRateBlocks(well, pumps, timestamp, display),
       ],
-      createWorkingBlocks(printedSheet),
+      createCalculationBlocks(printedSheet),
     ],
   };
 }

@@ -61,6 +61,13 @@ export function createColumnsBlock(...columns: readonly (readonly ReportBlock[])
   };
 }
 
+/** Puts half-width blocks side by side, two in each row. */
+export function pairBlocks(blocks: readonly ReportBlock[]): ReportBlock[] {
+  return blocks.flatMap((block, index) =>
+    index % 2 === 0 ? createColumnsBlock([block], blocks.slice(index + 1, index + 2)) : [],
+  );
+}
+
 export function createWarningBlock({ title, detail = "" }: Message): ReportBlock {
   return {
     html: createHtml`<p class="warning"><b>${title}.</b> ${detail}</p>`,

@@ -5,7 +5,7 @@ import { listInputFigures } from "../../presentation/kill-sheet/input-figures";
 import { createScheduleTable } from "../../presentation/kill-sheet/schedule-tables";
 import type { SheetData } from "../../presentation/kill-sheet/sheet-data";
 import type { SheetFigures } from "../../presentation/kill-sheet/sheet-figures";
-import { describeKillSheetWarning } from "../../presentation/kill-sheet/warning-messages";
+import { listSheetWarnings } from "../../presentation/kill-sheet/sheet-notices";
 import { createFigureListBlocks, createFormulaBlocks, createKeyFiguresBlock } from "./figure-blocks";
 import { createGeometryBlocks } from "./geometry-blocks";
 import { createHtml } from "./html";
@@ -75,7 +75,7 @@ export function createSummaryBlocks(sheet: PrintedSheet): ReportBlock[] {
   ];
 
   return [
-    ...data.results.warnings.map((warning) => createWarningBlock(describeKillSheetWarning(warning, formatter))),
+    ...listSheetWarnings(data, formatter).map(createWarningBlock),
     createKeyFiguresBlock(
       [
         pressures.kmw,
@@ -102,10 +102,10 @@ export function createScheduleBlocks({ data, display }: PrintedSheet): ReportBlo
 }
 
 /** What a supervisor needs to check the sheet line by line. */
-export function createWorkingBlocks(sheet: PrintedSheet): ReportBlock[] {
+export function createCalculationBlocks(sheet: PrintedSheet): ReportBlock[] {
   const {
     data,
-    figures: { pressures, segments },
+    figures: { pressures, segments, influx },
     display,
   } = sheet;
   const formulaFigures = [
@@ -115,7 +115,7 @@ export function createWorkingBlocks(sheet: PrintedSheet): ReportBlock[] {
     segments.surfaceToBit.strokes,
     segments.total.strokes,
     pressures.maasp,
-    ...listSecondaryResults(sheet),
+    ...listSecondaryResults(sheet).flatMap((figure) => (figure === influx.height ? [influx.length, figure] : figure)),
   ];
   return [
     ...createGeometryBlocks(data.well, createQuantityFormatter(data.well.unitSystem, display)),

@@ -1,4 +1,5 @@
 import {
+  calculateCapacity,
   clipIntervals,
   createQuantityFormatter,
   type AnnularInterval,
@@ -16,10 +17,11 @@ import { createTableBlocks, type ReportBlock, type ReportRow } from "./report-bl
 export function createVolumeBlocks(data: SheetData, segments: SegmentFigures, display: DisplaySettings): ReportBlock[] {
   const {
     well,
+    input: { chokeLineId, chokeLineLength, outputPerStroke, scrSpm },
     results: { path },
   } = data;
   if (!path) return [];
-  const { formatQuantity, getUnitSymbol } = createQuantityFormatter(well.unitSystem, display);
+  const { formatQuantity, formatText, getUnitSymbol } = createQuantityFormatter(well.unitSystem, display);
 
   function createIntervalRow(label: string, { length, capacity, volume }: VolumeInterval): ReportRow {
     return {
@@ -43,13 +45,20 @@ export function createVolumeBlocks(data: SheetData, segments: SegmentFigures, di
       .reverse();
   }
 
-  function createTotalRow({ volume, strokes, minutes }: PumpingFigures): ReportRow {
+  /** The choke line is a single interval, so its total also has a length and a capacity. */
+  function listDimensionCells(segment: PumpingFigures): string[] {
+    if (segment !== segments.chokeLine || chokeLineId === undefined || chokeLineLength === undefined) return ["", ""];
+    const capacity = calculateCapacity({ diameter: chokeLineId, unitSystem: well.unitSystem });
+    return [formatQuantity(chokeLineLength, "length").value, formatQuantity(capacity, "capacity").value];
+  }
+
+  function createTotalRow(segment: PumpingFigures): ReportRow {
+    const { volume, strokes, minutes } = segment;
     return {
       isTotal: true,
       cells: [
         strokes.label,
-        "",
-        "",
+        ...listDimensionCells(segment),
         ...[volume, strokes, minutes].map((figure) => formatFigure(figure, display)?.value ?? ""),
       ],
     };
@@ -70,6 +79,8 @@ export function createVolumeBlocks(data: SheetData, segments: SegmentFigures, di
     [segments.riser, createAnnulusRows(path.riserIntervals)],
   ]);
 
+  const outputText = outputPerStroke === undefined ? "pump output" : formatText(outputPerStroke, "pumpOutput");
+  const rateText = scrSpm === undefined ? "SPM" : formatText(scrSpm, "pumpRate", "entered");
   return createTableBlocks("Volumes and strokes", {
     columns: [
       { title: "Interval" },
@@ -83,5 +94,6 @@ export function createVolumeBlocks(data: SheetData, segments: SegmentFigures, di
       ...(intervalRows.get(segment) ?? []),
       createTotalRow(segment),
     ]),
+    footer: `Volume = length × capacity. Strokes = volume ÷ ${outputText}. Time = strokes ÷ ${rateText}.`,
   });
 }

@@ -42,6 +42,11 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
   });
   const disableDiscardGuard = useDiscardGuard(useIsFormEdited(form));
 
+  function returnToHome(): void {
+    disableDiscardGuard();
+    router.dismissTo("/");
+  }
+
   async function saveEditedWell(wellId: string, values: WellFormValues): Promise<boolean> {
     if (!(await saveUpdate(updateWell(wellId, (well) => applyWellForm(well, values))))) return false;
     disableDiscardGuard();
@@ -51,8 +56,7 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
 
   async function saveNewWell(values: WellFormValues): Promise<boolean> {
     if (!(await saveUpdate(createWell({ ...applyWellForm(base, values), id: newWellId })))) return false;
-    disableDiscardGuard();
-    router.dismissTo("/");
+    returnToHome();
     router.push(`/wells/${newWellId}/geometry`);
     return true;
   }
@@ -62,9 +66,7 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
     saveWell: () =>
       form.submitValues((values) => (storedWell ? saveEditedWell(storedWell.id, values) : saveNewWell(values))),
     deleteWell: async () => {
-      if (!storedWell || !(await confirmWellDeletion(storedWell))) return;
-      disableDiscardGuard();
-      router.dismissTo("/");
+      if (storedWell) await confirmWellDeletion(storedWell, returnToHome);
     },
   };
 }

@@ -15,6 +15,7 @@ const EVENT_LABELS: Readonly<Record<KillEventKind, string>> = {
   stageStarted: "Counter zeroed",
   ended: "Kill ended",
   resumed: "Kill resumed",
+  carriedOver: "From previous sheet",
 };
 
 export const READING_VALUES = {

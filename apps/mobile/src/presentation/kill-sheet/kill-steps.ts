@@ -55,24 +55,27 @@ export function describeKillSteps(
   display: DisplaySettings,
 ): Readonly<Record<KillStepName, KillStep>> {
   /** Returns " (1120 psi)", or "" without a value. */
-  function formatAside(figure: Figure): string {
+  function formatParenthesizedValue(figure: Figure): string {
     const formatted = formatFigure(figure, display);
     if (!formatted) return "";
     return ` (${joinValueAndUnit(figure.quantity === "strokes" ? { ...formatted, unit: "strokes" } : formatted)})`;
   }
 
-  const icp = `ICP${formatAside(pressures.icp)}`;
-  const fcp = `FCP${formatAside(pressures.fcp)}`;
+  const icp = `ICP${formatParenthesizedValue(pressures.icp)}`;
+  const fcp = `FCP${formatParenthesizedValue(pressures.fcp)}`;
   const startControl = subsea
-    ? `letting casing pressure fall by the choke line friction${formatAside(inputs.chokeLineFriction)}`
+    ? `letting casing pressure fall by the choke line friction${formatParenthesizedValue(inputs.chokeLineFriction)}`
     : "holding casing pressure constant";
   const stopPump = `Stop the pump, ${subsea ? "letting casing pressure rise by the choke line friction" : "holding casing pressure constant"}, and shut in.`;
 
   return {
-    weightUp: { title: "Weight up", detail: `Raise the active mud to kill weight${formatAside(pressures.kmw)}.` },
+    weightUp: {
+      title: "Weight up",
+      detail: `Raise the active mud to kill weight${formatParenthesizedValue(pressures.kmw)}.`,
+    },
     startPump: {
       title: "Start the pump",
-      detail: `Bring the pump up to kill rate${formatAside(inputs.scrSpm)}, ${startControl}.`,
+      detail: `Bring the pump up to kill rate${formatParenthesizedValue(inputs.scrSpm)}, ${startControl}.`,
     },
     checkIcp: {
       title: "Check ICP",
@@ -80,32 +83,32 @@ export function describeKillSteps(
     },
     fillSurfaceLine: {
       title: "Fill the surface line",
-      detail: `Hold ${icp} until kill mud reaches the rig floor${formatAside(segments.surfaceLine.strokes)}, then zero the stroke counter.`,
+      detail: `Hold ${icp} until kill mud reaches the rig floor${formatParenthesizedValue(segments.surfaceLine.strokes)}, then zero the stroke counter.`,
     },
     followSchedule: {
       title: "Kill mud to the bit",
-      detail: `Follow the ${results.scheduleCorrection ? "corrected " : ""}schedule from ${icp} to ${fcp} while kill mud goes to the bit${formatAside(segments.surfaceToBit.strokes)}.`,
+      detail: `Follow the ${results.scheduleCorrection ? "corrected " : ""}schedule from ${icp} to ${fcp} while kill mud goes to the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}.`,
     },
     circulateInflux: {
       title: "First circulation",
-      detail: `Hold ${icp} on original mud for at least bit to surface${formatAside(segments.bitToSurface.strokes)}, until the influx is out.`,
+      detail: `Hold ${icp} on original mud for at least bit to surface${formatParenthesizedValue(segments.bitToSurface.strokes)}, until the influx is out.`,
     },
     checkShutIn: {
       title: "Shut in and compare",
-      detail: `${stopPump} Go on only when SICP equals SIDPP${formatAside(inputs.sidpp)}.`,
+      detail: `${stopPump} Go on only when SICP equals SIDPP${formatParenthesizedValue(inputs.sidpp)}.`,
     },
     holdCasingPressure: {
       title: "Kill mud to the bit",
-      detail: `Pump kill mud, holding casing pressure constant, until it reaches the bit${formatAside(segments.surfaceToBit.strokes)}.`,
+      detail: `Pump kill mud, holding casing pressure constant, until it reaches the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}.`,
     },
     holdFcp: {
       title: "Kill mud to surface",
-      detail: `Hold ${fcp} until kill mud returns, after the full circulation${formatAside(segments.total.strokes)}.`,
+      detail: `Hold ${fcp} until kill mud returns, after the full circulation${formatParenthesizedValue(segments.total.strokes)}.`,
     },
     flowCheck: { title: "Shut in and flow check", detail: `${stopPump} Both pressures must be zero. Then flow check.` },
     displaceRiser: {
       title: "Clear the stack and the riser",
-      detail: `Clear gas from the stack, and displace the riser to kill mud${formatAside(segments.riser.strokes)}, before the BOP is opened.`,
+      detail: `Clear gas from the stack, and displace the riser to kill mud${formatParenthesizedValue(segments.riser.strokes)}, before the BOP is opened.`,
     },
   };
 }

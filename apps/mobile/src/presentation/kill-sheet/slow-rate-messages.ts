@@ -1,4 +1,5 @@
 import type { FormattedQuantity, QuantityFormatter, SlowRateExpiryCause } from "@standpipe/engine";
+import type { Message } from "@standpipe/ui";
 import type { SlowRate } from "../../storage/schemas/pre-kick";
 import { formatAge } from "../time-formats";
 
@@ -17,6 +18,14 @@ export function describeSlowRateAge(
   const age = formatAge(recordedAt, currentTimestamp);
   if (!expiryCause) return `Taken ${age}`;
   return expiryCause === "age" ? `Old: taken ${age}` : `Old: taken ${age}, ${EXPIRY_TEXTS[expiryCause]}`;
+}
+
+export function describeOldSlowRate(expiryCause: SlowRateExpiryCause): Message {
+  const reason =
+    expiryCause === "age"
+      ? "It was taken 12 hours or more before this sheet"
+      : `The ${EXPIRY_TEXTS[expiryCause]} since it was taken`;
+  return { title: "The slow rate is old", detail: `${reason}, so ICP and FCP may be wrong.` };
 }
 
 /** Returns "600" and "psi at 30 SPM". */

@@ -84,33 +84,33 @@ describe.each([
   ["bad JSON", () => '[{"id":'],
   ["a value that is not an array", () => '{"id":"1"}'],
   ["an invalid record", (text) => text.replace('"mudWeight":13', '"mudWeight":-13')],
-])("a key with %s", (_description, damageText) => {
-  function createDamagedServices() {
+])("a key with %s", (_description, corruptText) => {
+  function createCorruptServices() {
     const services = createServices();
-    const damagedText = damageText(services.store.values.get("wells"));
-    services.store.values.set("wells", damagedText);
-    return { services, damagedText };
+    const corruptedText = corruptText(services.store.values.get("wells"));
+    services.store.values.set("wells", corruptedText);
+    return { services, corruptedText };
   }
 
   test("is copied to a recovery key once, before the next write", async () => {
-    const { services, damagedText } = createDamagedServices();
+    const { services, corruptedText } = createCorruptServices();
 
     await (await loadState(services)).applyUpdate(addWell);
     await (await loadState(services)).applyUpdate(addWell);
 
     expect(services.store.writtenKeys[0]).toMatch(/^recovery\.wells\./);
-    expect(listRecoveredTexts(services)).toEqual([damagedText]);
+    expect(listRecoveredTexts(services)).toEqual([corruptedText]);
   });
 
   test("is not overwritten if the copy fails", async () => {
-    const { services, damagedText } = createDamagedServices();
+    const { services, corruptedText } = createCorruptServices();
     const { set } = services.store;
     services.store.set = (key, value) =>
       key.startsWith("recovery.") ? Promise.reject(new Error("Write failed")) : set(key, value);
 
     await (await loadState(services)).applyUpdate(addWell);
 
-    expect(services.store.values.get("wells")).toBe(damagedText);
+    expect(services.store.values.get("wells")).toBe(corruptedText);
   });
 });
 
@@ -181,7 +181,7 @@ describe.each([
 
     const { records, condition } = await loadState(services);
 
-    expect(condition.damagedCollections).toEqual([]);
+    expect(condition.corruptCollections).toEqual([]);
     for (const { id: wellId } of records.wells) {
       expect(records.holeSections).toContainEqual(expect.objectContaining({ wellId }));
       expect(records.stringComponents).toContainEqual(expect.objectContaining({ wellId }));

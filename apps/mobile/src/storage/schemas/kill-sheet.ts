@@ -1,3 +1,4 @@
+import { SLOW_RATE_EXPIRY_CAUSES } from "@standpipe/engine";
 import { z } from "zod";
 import { wellModelSchema } from "./geometry";
 import { surfaceSystemShape } from "./pre-kick";
@@ -38,6 +39,12 @@ export const killSheetSchema = z.object({
   snapshot: wellModelSchema,
   /** The well's own mud weight when the sheet was last calculated. A later change makes the sheet a draft. */
   wellMudWeight: positiveSchema,
+  /** The same for the well's LOT. Undefined if the well had none. */
+  wellLotEmw: positiveSchema.optional(),
+  /** Why the slow rate was old when the sheet was last calculated. */
+  slowRateExpiryCause: z.enum(SLOW_RATE_EXPIRY_CAUSES).optional(),
+  /** The sheet with a log that this one replaces. */
+  previousSheetId: idSchema.optional(),
   results: storedResultsSchema,
   updatedAt: isoTimeSchema,
 });

@@ -1,4 +1,5 @@
-import { hasReachedMaasp, listLubricationSteps, listVolumetricSteps } from "..";
+import { listLubricationSteps, listVolumetricSteps } from "..";
+import { hasReachedMaasp } from "../../kill-sheet";
 
 const INPUT = { sicp: 150, safetyMargin: 100, pressureStep: 100, stepVolume: 8 };
 
@@ -25,11 +26,15 @@ test("lists at most 20 lubrication steps, without cutting the last one to 0", ()
 });
 
 test("flags a volumetric step whose pressure equals MAASP", () => {
-  const flags = listVolumetricSteps(INPUT).map((step) => hasReachedMaasp(step, 450));
+  const flags = listVolumetricSteps(INPUT).map((step) => hasReachedMaasp(step.peakPressure, 450));
 
   expect(flags.slice(0, 3)).toEqual([false, true, true]);
 });
 
 test("flags a lubrication step by its pressure before the bleed", () => {
-  expect(listLubricationSteps(INPUT).map((step) => hasReachedMaasp(step, 200))).toEqual([true, false, false]);
+  expect(listLubricationSteps(INPUT).map((step) => hasReachedMaasp(step.peakPressure, 200))).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });

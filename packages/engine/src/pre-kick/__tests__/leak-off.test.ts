@@ -38,13 +38,15 @@ describe("calculateLeakOffDensity", () => {
 
 describe("resolveLotEmw", () => {
   test("does not round an entered density", () => {
-    expect(resolveLotEmw({ kind: "density", lotEmw: 14.27 }, createWell())).toBe(14.27);
+    expect(resolveLotEmw({ ...createWell(), leakOffTest: { kind: "density", lotEmw: 14.27 } })).toBe(14.27);
   });
 
   test("converts a test pressure at the shoe's TVD, not its MD", () => {
     const well = createWell({ shoeMd: 6000, shoeTvd: 5000, tvdBit: 8000 });
 
     // 10 + 1040 / (0.052 * 5000)
-    expect(resolveLotEmw({ kind: "pressure", testPressure: 1040, testMudWeight: 10 }, well)).toBe(14);
+    expect(resolveLotEmw({ ...well, leakOffTest: { kind: "pressure", testPressure: 1040, testMudWeight: 10 } })).toBe(
+      14,
+    );
   });
 });

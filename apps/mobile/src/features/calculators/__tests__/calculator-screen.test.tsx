@@ -147,6 +147,14 @@ describe("with a well", () => {
     expect(getFigureText("Kill mud weight")).toBe("Needs bit TVD");
   });
 
+  test.each(["field", "metric"])("names the pump and the SPM of the slow rate pressure in %s units", async (units) => {
+    await renderApp(KILL_MUD_URL, [addSampleWells(), selectUnitPreset(units)]);
+
+    await selectWell("Redbank 14");
+
+    expect(screen.getByText("Slow rate pressure taken on Pump 1 at 30 SPM")).toBeOnTheScreen();
+  });
+
   test("warns that the well's slow rate is old", async () => {
     await renderApp(KILL_MUD_URL, [addSampleWells()]);
 

@@ -10,7 +10,13 @@ import type { FieldDefinitions } from "../../../components/form/field-definition
 import { PRE_KICK_FIELDS } from "../../../components/form/well-fields";
 import { createFcpFigure, createIcpFigure, createKmwFigure } from "../../../presentation/figures/well-control-figures";
 import { describeKillSheetWarning, getWarningSeverity } from "../../../presentation/kill-sheet/warning-messages";
-import { calculateIfComplete, defineCalculator, type CalculatorContext, type CalculatorResults } from "../calculator";
+import {
+  calculateIfComplete,
+  defineCalculator,
+  type CalculatorContext,
+  type CalculatorResults,
+  type ResultNotice,
+} from "../calculator";
 import { SHARED_FIELDS } from "./shared-fields";
 
 const FIELDS = {
@@ -32,6 +38,21 @@ function listWarnings({ values: { sidpp }, wellData }: Context, kmw: number | un
   ];
 }
 
+/** Names the pump and the SPM of the slow rate pressure while it is the well's. */
+function listSlowRateNotices({ values, wellData, formatter }: Context): ResultNotice[] {
+  if (!wellData?.slowRate || values.scrPressure !== wellData.slowRate.scrPressure) return [];
+  const { pump, slowRate } = wellData;
+  const pumpText = pump && pump.id === slowRate.pumpId ? ` on ${pump.name}` : "";
+  const rateText = formatter.formatText(slowRate.scrSpm, "pumpRate", "entered");
+  return [
+    {
+      severity: "info",
+      title: `Slow rate pressure taken${pumpText} at ${rateText}`,
+      detail: "ICP and FCP apply only to that pump and rate.",
+    },
+  ];
+}
+
 function createResults(context: Context): CalculatorResults {
   const { values, inputs, unitSystem, formatter } = context;
   const { sidpp, mudWeight, tvdBit, scrPressure } = values;
@@ -39,12 +60,13 @@ function createResults(context: Context): CalculatorResults {
   const icp = calculateIfComplete(calculateIcp, { scrPressure, sidpp });
   const fcp = calculateIfComplete(calculateKillMudFriction, { friction: scrPressure, mudWeight, kmw });
   const lead = createKmwFigure(kmw, inputs);
+  const warningNotices = listWarnings(context, kmw).map((warning) => ({
+    severity: getWarningSeverity(warning),
+    ...describeKillSheetWarning(warning, formatter),
+  }));
   return {
     lead,
-    notices: listWarnings(context, kmw).map((warning) => ({
-      severity: getWarningSeverity(warning),
-      ...describeKillSheetWarning(warning, formatter),
-    })),
+    notices: [...warningNotices, ...listSlowRateNotices(context)],
     sections: [
       {
         title: "Circulating pressures",

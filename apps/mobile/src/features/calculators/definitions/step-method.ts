@@ -135,7 +135,7 @@ export function createStepResults(context: StepContext, method: StepMethod): Cal
         value: totalVolume,
         formula: formulas.totalVolume,
       }),
-      isAtMaasp: maasp.value !== undefined && hasReachedMaasp(step, maasp.value),
+      isAtMaasp: maasp.value !== undefined && hasReachedMaasp(step.peakPressure, maasp.value),
     };
   }
 

@@ -1,4 +1,4 @@
-import { Button, Caption, SegmentedControl } from "@standpipe/ui";
+import { Button, Caption } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
@@ -8,7 +8,7 @@ import { useCollection } from "../../../state/app-store-context";
 import { findPump } from "../../../state/pumps";
 import { useRecordUpdates } from "../../../state/use-record-updates";
 import type { PumpDestination } from "../../../storage/schemas/circulation";
-import { PumpSheet } from "../../pumps";
+import { PumpChoice, PumpSheet } from "../../pumps";
 import { listExtraPumps, listRunningPumpIds, selectWellPump, setExtraPump } from "../pump-lineup";
 import { RATE_FIELDS } from "../pump-rate-scope";
 
@@ -76,14 +76,7 @@ export function ExtraPumpSheet({ well, destination, pumpIndex, onClose }: ExtraP
         onDelete={extraPump && handleDelete}
         onClose={onClose}
       >
-        {pumps.length > 0 && (
-          <SegmentedControl
-            label="Pump"
-            options={pumps.map(({ id, name }) => ({ value: id, label: name }))}
-            value={pump?.id}
-            onChange={selectPump}
-          />
-        )}
+        <PumpChoice pumpId={pump?.id} onChange={selectPump} />
         <Button label="Add pump" icon="plus" variant="link" onPress={openNewPumpSheet} />
         <FieldRow form={form} names={["spm"]} />
         <Caption>{description}. It counts in lag and hydraulics, and not in kill sheets.</Caption>

@@ -21,9 +21,9 @@ const GAS_ROWS = [
 ] as const;
 
 export function MethodComparison({ sheet, forecasts }: ForecastViewProps): ReactElement {
-  const { results } = useRouteKillSheet();
+  const { data } = useRouteKillSheet();
   const formatter = useQuantityFormatter(sheet.snapshot.unitSystem);
-  const inputs = createInputFigures({ well: sheet.snapshot, input: sheet, results });
+  const inputs = createInputFigures(data);
   const methodFigures = KILL_METHODS.map((method) => ({
     label: KILL_METHOD_LABELS[method],
     ...createForecastFigures(forecasts, method, inputs),

@@ -172,6 +172,33 @@ test("Update depth moves the bit, the open hole and the top pipe", async () => {
   expect(store.readRecords("stringcomponents").at(-1).length).toBe(9500);
 });
 
+describe("Update depth to a shallower MD", () => {
+  async function enterShallowerDepth() {
+    const store = await renderGeometry();
+    await pressControl(/^Update depth/);
+    await fillFields({ "Bit MD": "9000", "Bit TVD": "9000" });
+    return store;
+  }
+
+  test("pulls the bit off bottom, and keeps the hole", async () => {
+    const store = await enterShallowerDepth();
+
+    await pressControl("Save");
+
+    expect(store.readRecords("wells")).toMatchObject([{ mdBit: 9000 }]);
+    expect(store.readRecords("holesections").at(-1).bottomMd).toBe(10000);
+  });
+
+  test("shortens the hole when the depth is corrected", async () => {
+    const store = await enterShallowerDepth();
+
+    await pressControl("Correct the depth", "radio");
+    await pressControl("Save");
+
+    expect(store.readRecords("holesections").at(-1).bottomMd).toBe(9000);
+  });
+});
+
 describe("survey stations", () => {
   test("adds a kick-off point to the profile", async () => {
     await renderGeometry({ tvdBit: 8800 });

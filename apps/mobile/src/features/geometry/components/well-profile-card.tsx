@@ -1,12 +1,10 @@
 import { calculateWellProfile } from "@standpipe/engine";
-import { Card, Drawing, useCardContentWidth } from "@standpipe/ui";
 import type { ReactElement } from "react";
+import { LineChartCard } from "../../../components/line-chart-card";
 import type { WellProps } from "../../../components/well-scope";
-import { drawLineChart } from "../../../presentation/chart/line-chart";
 import { useQuantityFormatter } from "../../../state/use-settings";
 
 export function WellProfileCard({ well }: WellProps): ReactElement {
-  const width = useCardContentWidth();
   const { convertToDisplay, formatText, getUnitSymbol } = useQuantityFormatter(well.unitSystem);
   const profile = calculateWellProfile(well);
   const points = profile.map(({ departure, tvd }) => ({
@@ -14,24 +12,19 @@ export function WellProfileCard({ well }: WellProps): ReactElement {
     y: convertToDisplay(tvd, "length"),
   }));
   const bitDeparture = profile.find(({ kind }) => kind === "bit")?.departure ?? 0;
-  const chart = drawLineChart({
-    width,
-    height: 180,
-    xUnit: `${getUnitSymbol("length")} out`,
-    yUnit: `${getUnitSymbol("length")} TVD`,
-    isYInverted: true,
-    series: [
-      { points, color: "primary", style: "line" },
-      { points: points.slice(1), color: "foreground", style: "dots" },
-    ],
-  });
 
   return (
-    <Card>
-      <Drawing
-        {...chart}
-        summary={`Well profile. The bit is about ${formatText(bitDeparture, "length")} out, at ${formatText(well.tvdBit, "length", "entered")} TVD.`}
-      />
-    </Card>
+    <LineChartCard
+      chart={{
+        xUnit: `${getUnitSymbol("length")} out`,
+        yUnit: `${getUnitSymbol("length")} TVD`,
+        isYInverted: true,
+        series: [
+          { points, color: "primary", style: "line" },
+          { points: points.slice(1), color: "foreground", style: "dots" },
+        ],
+      }}
+      summary={`Well profile. The bit is about ${formatText(bitDeparture, "length")} out, at ${formatText(well.tvdBit, "length", "entered")} TVD.`}
+    />
   );
 }

@@ -1,17 +1,15 @@
 import type { Hydraulics, LeakOffComparison, UnitSystem } from "@standpipe/engine";
-import { Caption, InlineNotice, ListCard, ProgressBar } from "@standpipe/ui";
+import { Caption, InlineNotice, ListCard } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FigureRow } from "../../../components/figures/figure-row";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
+import { LimitBar } from "../../../components/limit-bar";
 import type { WellProps } from "../../../components/well-scope";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import { createHydrostaticFigure } from "../figures/downhole-figures";
 import type { HydraulicsFigures } from "../figures/hydraulics-figures";
-
-/** The fraction of the range from mud weight to LOT/FIT above which the bar warns. */
-const WARNING_FRACTION = 0.8;
 
 interface LeakOffMarginProps {
   readonly leakOff: LeakOffComparison | undefined;
@@ -27,7 +25,7 @@ function LeakOffMargin({ leakOff, unitSystem }: LeakOffMarginProps): ReactElemen
   if (margin <= 0) {
     return (
       <>
-        <ProgressBar fraction={1} color="destructive" />
+        <LimitBar fraction={1} />
         <InlineNotice
           severity="error"
           title={`ECD at the ${location} is ${formatText(-margin, "density", "up")} above ${limitText}`}
@@ -38,7 +36,7 @@ function LeakOffMargin({ leakOff, unitSystem }: LeakOffMarginProps): ReactElemen
   }
   return (
     <>
-      <ProgressBar fraction={usedFraction} color={usedFraction > WARNING_FRACTION ? "warning" : "success"} />
+      <LimitBar fraction={usedFraction} />
       <Caption>{`ECD at the ${location} is ${formatText(margin, "density", "down")} below ${limitText}`}</Caption>
     </>
   );

@@ -26,13 +26,13 @@ export function HydraulicsResults({
   volumes,
   children,
 }: PropsWithChildren<HydraulicsResultsProps>): ReactElement {
-  const { rheology, nozzles, surfaceCase, leakOffTest, unitSystem } = well;
+  const { rheology, nozzles, surfaceCase, unitSystem } = well;
   const pumps = useCollection("pumps");
   const spm = usePumpRate();
   const pumpFigures = createPumpFigures(createPumpLineup(well, pumps, spm), unitSystem);
   const flowRate = resolveFlowRate(pumpFigures);
   const flowRates = { flowRate: flowRate.value, boosterFlowRate: pumpFigures.boosterFlowRate?.value };
-  const lotEmw = leakOffTest && resolveLotEmw(leakOffTest, well);
+  const lotEmw = resolveLotEmw(well);
   const result = calculateHydraulics(
     well,
     { ...flowRates, rheology, nozzles, surfaceCase, lotEmw },

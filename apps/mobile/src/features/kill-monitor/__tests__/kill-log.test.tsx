@@ -73,6 +73,36 @@ describe("a reading", () => {
     expect(getField("Strokes")).toHaveDisplayValue("");
   });
 
+  test("corrects the count when its strokes are edited", async () => {
+    await runClock(await startKill(), 10);
+
+    await logReading({ "Casing pressure": "690", Strokes: "840" });
+
+    expect(getScheduledPressure()).toBe("890 psi");
+  });
+
+  test("leaves the count when its strokes are corrected later", async () => {
+    await renderApp(MONITOR_URL, LOGGED_KILL);
+    await setStrokes("840");
+
+    await pressControl(/^Reading, 03:06, 672 stk/);
+    await fillFields({ Strokes: "600" });
+    await pressControl("Save");
+
+    expect(getScheduledPressure()).toBe("890 psi");
+  });
+
+  test.each([
+    ["below", "100", "Above MAASP at 100 strokes"],
+    ["above", "3500", "Above MAASP at 3500 strokes. Can be normal with the influx above the shoe."],
+  ])("over MAASP is explained for an influx %s the shoe", async (_position, strokes, expectedNote) => {
+    await startKill({ methodLabel: "Driller’s" });
+
+    await logReading({ "Casing pressure": "1500", Strokes: strokes });
+
+    expect(screen.getByText(expectedNote)).toBeOnTheScreen();
+  });
+
   test("is plotted over the schedule and the forecast", async () => {
     await renderApp(MONITOR_URL, LOGGED_KILL);
 
@@ -98,6 +128,115 @@ describe("a reading", () => {
     await pressControl("Delete");
 
     expect(getStoredLog(services).readings).toEqual([]);
+  });
+});
+
+describe("the method", () => {
+  test("can change on the monitor after a shut-in reading", async () => {
+    const services = await openMonitor();
+    await logReading({ "Casing pressure": "730" });
+
+    await pressControl("Driller’s", "radio");
+
+    expect(getStoredLog(services)).toMatchObject({
+      method: "drillers",
+      readings: [{ casingPressure: 730, stageName: "firstCirculation" }],
+    });
+  });
+
+  test("can change on the result after a shut-in reading", async () => {
+    const services = await openMonitor({ methodLabel: "Driller’s" });
+    await logReading({ "Casing pressure": "730" });
+    await pressControl(/^Kill sheet/);
+
+    await pressControl("Wait and Weight", "radio");
+    await pressControl("Track kill");
+    await pressControl("Pumps on");
+    await runClock(services, 28);
+
+    expect(getScheduledPressure()).toBe("890 psi");
+  });
+
+  test("is fixed on the result once pumping is logged", async () => {
+    await renderApp(SHEET_URL, LOGGED_KILL);
+
+    expect(screen.getByText("The method is fixed because pumping is logged on this sheet.")).toBeOnTheScreen();
+    expect(screen.queryByRole("radio", { name: "Driller’s" })).toBeNull();
+  });
+});
+
+describe("a sheet that is edited during a kill", () => {
+  /** The Driller's second circulation is under way, and SIDPP becomes 600 psi. */
+  async function replaceSheet() {
+    const services = await renderApp(SHEET_URL, [
+      ...LOGGED_KILL,
+      addSampleKillLog("vertical", "drillers", { stageName: "killCirculation", strokes: 840 }, [READING]),
+    ]);
+    await pressControl("Edit");
+    await fillFields({ SIDPP: "600" });
+    await pressControl("Calculate");
+    return services;
+  }
+
+  test.each([SHEET_URL, MONITOR_URL])("leads from %s to its replacement", async (url) => {
+    await restartApp(await replaceSheet(), url);
+
+    await pressControl("Open the newer sheet");
+
+    expect(getFigureText("ICP")).toBe("1200 psi");
+  });
+
+  test("is marked as replaced in the list", async () => {
+    await restartApp(await replaceSheet(), "/wells/vertical/kill-sheets");
+
+    expect(screen.getByText("Replaced by a newer sheet")).toBeOnTheScreen();
+  });
+
+  test("is marked as replaced in its PDF", async () => {
+    const services = await replaceSheet();
+    await restartApp(services, SHEET_URL);
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toContain("Replaced by a newer sheet");
+  });
+
+  test("has a replacement that Home opens, and that asks for the rig's counter", async () => {
+    await restartApp(await replaceSheet());
+
+    await pressControl(/Kill in progress/);
+
+    expect(screen.getByText(/^Pumping began on the previous sheet/)).toBeOnTheScreen();
+    expect(getFigureText("Hold casing pressure")).toBeUndefined();
+  });
+
+  test("passes its method and stage to its replacement", async () => {
+    await replaceSheet();
+    await pressControl("Track kill");
+
+    await setStrokes("900");
+
+    expect(getFigureText("Hold casing pressure")).toBe("600 psi");
+  });
+
+  test("keeps its log while its replacement is tracked", async () => {
+    const services = await replaceSheet();
+    const originalLog = getStoredLog(services);
+    await pressControl("Track kill");
+
+    await setStrokes("900");
+
+    expect(services.store.readRecords("killlogs")).toEqual([originalLog, expect.objectContaining({ readings: [] })]);
+  });
+
+  test("leaves one card on Home", async () => {
+    const services = await replaceSheet();
+    await pressControl("Track kill");
+    await setStrokes("900");
+
+    await restartApp(services);
+
+    expect(screen.getAllByText("Kill in progress")).toHaveLength(1);
   });
 });
 

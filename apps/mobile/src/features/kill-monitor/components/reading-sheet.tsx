@@ -1,4 +1,5 @@
-import { Button, useToast } from "@standpipe/ui";
+import type { KillAction, KillPosition } from "@standpipe/engine";
+import { Button, Caption, useToast } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import type { FormValues } from "../../../components/form/field-definitions";
 import { FieldRow } from "../../../components/form/field-row";
@@ -29,6 +30,9 @@ export function ReadingSheet({
   const { saveReading, confirmReadingDeletion } = useMonitorActions(monitor);
   const showToast = useToast();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [countedPosition, setCountedPosition] = useState<KillPosition | undefined>(
+    needsRigCounter ? undefined : reading,
+  );
   const [fields] = useState(() => ({
     stageName: createStageField(monitor.plan),
     ...READING_FIELDS,
@@ -45,7 +49,12 @@ export function ReadingSheet({
   });
 
   async function handleSave({ pumpState, ...values }: FormValues<typeof fields>): Promise<boolean> {
-    const error = await saveReading({ ...reading, ...values, isPumping: pumpState === "on" });
+    const position = { stageName: values.stageName, strokes: values.strokes };
+    const isCounted = position.stageName === countedPosition?.stageName && position.strokes === countedPosition.strokes;
+    // Strokes that are typed into a new reading come from the rig's counter.
+    const action: KillAction | undefined = isCorrection || isCounted ? undefined : { kind: "strokesSet", position };
+    setCountedPosition(position);
+    const error = await saveReading({ ...reading, ...values, isPumping: pumpState === "on" }, action);
     // While saving is suspended, another attempt cannot succeed.
     if (!error || error.code === "savingSuspended") return true;
     showToast({ severity: "error", ...describeUnsavedLog(error) });
@@ -69,6 +78,7 @@ export function ReadingSheet({
     >
       <FieldRow form={form} names={["drillPipePressure", "casingPressure"]} hasAutoFocus={!isCorrection} />
       <FieldRow form={form} names={["pitGain", "strokes"]} />
+      {!isCorrection && <Caption>Strokes typed here also set the monitor’s count.</Caption>}
       <FieldRow form={form} names={["note"]} />
       <FieldRow form={form} names={["pumpState"]} />
       {(isCorrection || needsRigCounter) && monitor.plan.stages.length > 1 && (

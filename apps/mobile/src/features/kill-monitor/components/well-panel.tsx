@@ -1,11 +1,11 @@
-import { hasKillEnded, locateKillFluids } from "@standpipe/engine";
+import { hasKillEnded, hasReachedMaasp, locateKillFluids } from "@standpipe/engine";
 import type { ReactElement } from "react";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { KillFluidPanel } from "../../../components/kill-fluid-panel";
 import { ValueTile } from "../../../components/value-tile";
 import { formatClockTime, formatDuration, formatTimer } from "../../../presentation/time-formats";
 import { selectMaaspFigure } from "../monitor-figures";
-import { describeInfluxPosition } from "../monitor-messages";
+import { describeInfluxPosition, isInfluxAboveShoe } from "../monitor-messages";
 import type { LiveMonitorProps } from "../use-kill-monitor";
 
 function LastCasingTile({ monitor, counter }: LiveMonitorProps): ReactElement {
@@ -15,18 +15,21 @@ function LastCasingTile({ monitor, counter }: LiveMonitorProps): ReactElement {
     return <ValueTile label="Last casing" quantity={undefined} note="No reading yet" />;
 
   const maasp = selectMaaspFigure(monitor, reading).value;
-  const isAboveMaasp = maasp !== undefined && reading.casingPressure > maasp;
   const positionText =
     reading.stageName === counter.stageName
       ? `${formatQuantity(reading.strokes, "strokes").value} strokes`
       : formatClockTime(reading.timestamp);
-  return (
-    <ValueTile
-      label="Last casing"
-      quantity={formatQuantity(reading.casingPressure, "pressure", "entered")}
-      color={isAboveMaasp ? "destructive" : "foreground"}
-      note={`${isAboveMaasp ? "Above MAASP at" : "At"} ${positionText}`}
-    />
+  const tileProps = { label: "Last casing", quantity: formatQuantity(reading.casingPressure, "pressure", "entered") };
+  if (maasp === undefined || !hasReachedMaasp(reading.casingPressure, maasp))
+    return <ValueTile {...tileProps} note={`At ${positionText}`} />;
+
+  // MAASP assumes mud above the shoe. With gas there, casing pressure can pass it while shoe pressure does not rise.
+  const fluids = locateKillFluids(monitor.plan, reading, monitor.forecastSamples);
+  const note = `Above MAASP at ${positionText}`;
+  return isInfluxAboveShoe(monitor.sheet.snapshot, fluids) ? (
+    <ValueTile {...tileProps} color="warning" note={`${note}. Can be normal with the influx above the shoe.`} />
+  ) : (
+    <ValueTile {...tileProps} color="destructive" note={note} />
   );
 }
 

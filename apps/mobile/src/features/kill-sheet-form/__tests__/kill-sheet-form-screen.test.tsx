@@ -131,15 +131,91 @@ test("fills the pressure of another recorded rate", async () => {
   expect(getField("Slow rate pressure")).toHaveDisplayValue("900");
 });
 
-test("refuses a recorded pressure at another SPM", async () => {
-  const { store } = await renderApp(KICK_URL, [addPreparedWell("vertical")]);
-  await pressControl(/^Slow rate/);
+describe("a changed SPM", () => {
+  async function calculateAt40Spm(sampleId, textsByLabel = {}) {
+    const { store } = await renderApp(`/wells/${sampleId}/kick`, [addPreparedWell(sampleId)]);
+    await pressControl(/^Slow rate/);
+    await fillFields({ SIDPP: "520", "Slow rate": "40", ...textsByLabel });
+    await pressControl("Calculate");
+    return store;
+  }
 
-  await fillFields({ SIDPP: "520", "Slow rate": "40" });
+  test("asks about a pressure from the earlier SPM before it saves", async () => {
+    const store = await calculateAt40Spm("vertical");
+
+    expect(screen.getByText(/from 30 SPM, but kept the slow rate pressure \(600 psi\)/)).toBeOnTheScreen();
+    expect(store.writtenKeys).toEqual([]);
+  });
+
+  test("asks about a choke line friction from the earlier SPM", async () => {
+    await calculateAt40Spm("subsea", { "Slow rate pressure": "680" });
+
+    expect(screen.getByText(/from 35 SPM, but kept the choke line friction \(150 psi\)/)).toBeOnTheScreen();
+  });
+
+  test("corrects the well's mistyped SPM once it is confirmed", async () => {
+    const store = await calculateAt40Spm("vertical");
+
+    await pressControl("Yes, calculate");
+
+    expect(store.readRecords("wells")[0].slowRates).toMatchObject([{ scrSpm: 40, scrPressure: 600 }]);
+  });
+
+  test("calculates without a second question once the pressure is changed too", async () => {
+    await calculateAt40Spm("vertical");
+    await pressControl("Keep editing");
+
+    await fillFields({ "Slow rate pressure": "900" });
+    await pressControl("Calculate");
+
+    expect(getFigureText("ICP")).toBe("1420 psi");
+  });
+});
+
+test("asks nothing about a pressure that the well holds at another SPM, if the SPM was not changed", async () => {
+  await renderApp("/kill-sheets/vertical/edit", [
+    addPreparedWell("vertical"),
+    addSampleKillSheet("vertical", { scrSpm: 35 }),
+  ]);
+
   await pressControl("Calculate");
 
-  expect(screen.getByText("This pressure was taken at 30 SPM")).toBeOnTheScreen();
-  expect(store.writtenKeys).toEqual([]);
+  expect(getFigureText("ICP")).toBe("1120 psi");
+});
+
+test("warns that the bit is off bottom after a kick while tripping", async () => {
+  await renderApp(KICK_URL, [addPreparedWell("vertical")]);
+  await fillFields({ SIDPP: "520" });
+  await pressControl(/^Bit depth/);
+  await fillFields({ "Bit MD": "9000", "Bit TVD": "9000" });
+  await pressControl("Save");
+
+  await pressControl("Calculate");
+
+  expect(screen.getByText(/assumes that the bit is on bottom/)).toBeOnTheScreen();
+});
+
+test("repeats on the result that the slow rate is old", async () => {
+  await renderApp("/wells/horizontal/kick", [addPreparedWell("horizontal")]);
+
+  await fillFields({ SIDPP: "620" });
+  await pressControl("Calculate");
+
+  expect(screen.getByText("The slow rate is old")).toBeOnTheScreen();
+});
+
+test("does not call a slow rate old after the mud weight that was typed with it is corrected", async () => {
+  await renderApp(KICK_URL, [addPreparedWell("vertical", { slowRates: [] })]);
+  await fillFields({ SIDPP: "520", "Slow rate pressure": "600", "Slow rate": "30" });
+  await pressControl("Calculate");
+  await pressControl("Edit");
+  await pressControl(/^Mud weight/);
+
+  await fillFields({ "Mud weight": "10.2" });
+  await pressControl("Calculate");
+
+  expect(getFigureText("ICP")).toBe("1120 psi");
+  expect(screen.queryByText("The slow rate is old")).toBeNull();
 });
 
 test("clears the slow rate when a pump without one is picked", async () => {
@@ -173,10 +249,10 @@ describe("the kick time", () => {
 });
 
 describe("editing a saved sheet", () => {
-  async function openEditForm() {
-    const { store } = await renderApp("/kill-sheets/vertical", [
-      addPreparedWell("vertical"),
-      addSampleKillSheet("vertical"),
+  async function openEditForm(sampleId = "vertical", sheetOverrides = {}, wellOverrides = {}) {
+    const { store } = await renderApp(`/kill-sheets/${sampleId}`, [
+      addPreparedWell(sampleId, wellOverrides),
+      addSampleKillSheet(sampleId, sheetOverrides),
     ]);
     await pressControl("Edit");
     return store;
@@ -192,7 +268,7 @@ describe("editing a saved sheet", () => {
     expect(store.readRecords("killsheets")).toHaveLength(1);
   });
 
-  test("changes the mud weight of the sheet alone", async () => {
+  test("changes the mud weight of the sheet and of the well", async () => {
     const store = await openEditForm();
     await pressControl(/^Mud weight/);
 
@@ -200,6 +276,45 @@ describe("editing a saved sheet", () => {
     await pressControl("Calculate");
 
     expect(getFigureText("Kill mud weight")).toBe("11.2 ppg");
-    expect(store.readRecords("wells")).toMatchObject([{ mudWeight: 10 }]);
+    expect(store.readRecords("wells")).toMatchObject([{ mudWeight: 10.2 }]);
+    expect(screen.queryByText("Draft")).toBeNull();
+  });
+
+  test.each([
+    ["LOT/FIT mud weight", /^LOT/, "14.2", { leakOffTest: { lotEmw: 14.2 } }],
+    ["Slow rate pressure", /^Slow rate/, "560", { slowRates: [{ scrPressure: 560, scrSpm: 35 }] }],
+    ["Choke line friction", /^Slow rate/, "180", { slowRates: [{ chokeLineFriction: 180 }] }],
+    ["Choke line ID", /^Choke line/, "3", { chokeLineId: 3 }],
+  ])("corrects the well's %s without making a draft", async (label, rowName, text, expectedWell) => {
+    const store = await openEditForm("subsea");
+    await pressControl(rowName);
+
+    await fillFields({ [label]: text });
+    await pressControl("Calculate");
+
+    expect(store.readRecords("wells")).toMatchObject([expectedWell]);
+    expect(screen.queryByText("Draft")).toBeNull();
+  });
+
+  test("keeps the mud weight of a well that is already weighted up", async () => {
+    const store = await openEditForm("vertical", { wellMudWeight: 11 }, { mudWeight: 11 });
+    await pressControl(/^Mud weight/);
+
+    await fillFields({ "Mud weight": "10.2" });
+    await pressControl("Calculate");
+
+    expect(getFigureText("Kill mud weight")).toBe("11.2 ppg");
+    expect(store.readRecords("wells")).toMatchObject([{ mudWeight: 11 }]);
+  });
+
+  test("keeps a slow rate that the well has retaken", async () => {
+    const store = await openEditForm("vertical", { scrPressure: 580 });
+    await pressControl(/^Slow rate/);
+
+    await fillFields({ "Slow rate pressure": "590" });
+    await pressControl("Calculate");
+
+    expect(getFigureText("ICP")).toBe("1110 psi");
+    expect(store.readRecords("wells")[0].slowRates).toMatchObject([{ scrPressure: 600 }]);
   });
 });

@@ -8,7 +8,10 @@ interface ReviewRowProps extends Pick<ListRowProps, "title" | "description" | "h
   readonly children: (wasTapped: boolean) => ReactNode;
 }
 
-/** A prefilled value that a tap turns into its fields. It stays open, so that an error is never hidden. */
+/**
+ * A prefilled value that a tap turns into its fields. Only typed text can be invalid, and the row stays open once
+ * tapped, so an error is never hidden. A form with these rows must therefore have no `findIssue`.
+ */
 export function ReviewRow({ isInitiallyOpen = false, value, children, ...rowProps }: ReviewRowProps): ReactElement {
   const [wasTapped, setWasTapped] = useState(false);
   if (!isInitiallyOpen && !wasTapped) return <ListRow {...rowProps} value={value} onPress={() => setWasTapped(true)} />;

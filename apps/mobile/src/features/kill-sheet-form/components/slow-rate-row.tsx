@@ -5,11 +5,9 @@ import { useFormValue } from "../../../components/form/use-app-form";
 import { QuantityValue } from "../../../components/quantity-value";
 import { describeSlowRateAge, formatSlowRate } from "../../../presentation/kill-sheet/slow-rate-messages";
 import { useCollection } from "../../../state/app-store-context";
-import { findExpiryCause, listSlowRates } from "../../../state/pre-kick-data";
+import { findExpiryCause, findRecordedSlowRate, listSlowRates } from "../../../state/pre-kick-data";
 import { useQuantityFormatter } from "../../../state/use-settings";
-import type { SlowRate } from "../../../storage/schemas/pre-kick";
 import { PumpPicker } from "../../pumps";
-import { findRecordedSlowRate } from "../recorded-slow-rates";
 import type { ControllerProps } from "../use-kill-sheet-form-controller";
 import { ReviewRow } from "./review-row";
 
@@ -19,7 +17,7 @@ interface SlowRateRowProps extends ControllerProps {
 }
 
 export function SlowRateRow({ controller, isInitiallyOpen, currentTimestamp }: SlowRateRowProps): ReactElement {
-  const { form, well, sheet, updateSelections } = controller;
+  const { form, well, sheet, updateSelections, fillSlowRate } = controller;
   const { pumpId, pumpName, snapshot } = sheet;
   const pumps = useCollection("pumps");
   const formatter = useQuantityFormatter(snapshot.unitSystem);
@@ -35,19 +33,11 @@ export function SlowRateRow({ controller, isInitiallyOpen, currentTimestamp }: S
   const expiryCause =
     recordedRate && findExpiryCause(recordedRate, { ...snapshot, mudWeight }, pumps, currentTimestamp);
 
-  function fillRate(rate: SlowRate | undefined): void {
-    form.setValues({
-      scrPressure: rate?.scrPressure,
-      scrSpm: rate?.scrSpm,
-      chokeLineFriction: rate?.chokeLineFriction,
-    });
-  }
-
   function handlePumpChange(newPumpId: string): void {
     updateSelections({ pumpId: newPumpId });
     const newRate = slowRates.find((rate) => rate.pumpId === newPumpId);
     // Another pump's recorded pressure must not stay in the fields. Typed values stay if nothing replaces them.
-    if (newPumpId !== pumpId && (newRate || recordedRate?.pumpId !== undefined)) fillRate(newRate);
+    if (newPumpId !== pumpId && (newRate || recordedRate?.pumpId !== undefined)) fillSlowRate(newRate);
   }
 
   return (
@@ -85,7 +75,7 @@ export function SlowRateRow({ controller, isInitiallyOpen, currentTimestamp }: S
                 label: formatter.formatText(rate.scrSpm, "pumpRate", "entered"),
               }))}
               value={recordedRate && String(recordedRate.scrSpm)}
-              onChange={(value) => fillRate(pumpRates.find((rate) => String(rate.scrSpm) === value))}
+              onChange={(value) => fillSlowRate(pumpRates.find((rate) => String(rate.scrSpm) === value))}
             />
           )}
           <FieldRow form={form} names={["scrPressure", "scrSpm"]} hasAutoFocus={wasTapped} />

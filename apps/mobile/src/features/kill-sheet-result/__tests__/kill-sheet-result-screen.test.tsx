@@ -32,6 +32,13 @@ test("counts a subsea kill through the choke line, and the riser apart", async (
   expect(getFigureText("Riser displacement")).toBe("12080 stk, 345.1 min");
 });
 
+test("gives the riser margin of a subsea well", async () => {
+  await renderResult("subsea");
+
+  // (4280 * 11.6 - 4200 * 8.55) / (15200 - 4280), rounded up
+  expect(getFigureText("Riser margin")).toBe("1.26 ppg");
+});
+
 test("says which input a missing figure needs", async () => {
   await renderResult("vertical", { lotEmw: undefined, outputPerStroke: undefined });
 
@@ -162,6 +169,36 @@ describe("draft status", () => {
     expect(getFigureText("MAASP")).toBe("Needs LOT/FIT");
   });
 
+  test("lists a corrected LOT, and recalculates with it", async () => {
+    await renderResult(
+      "vertical",
+      {},
+      updateWell("vertical", (well) => ({ ...well, leakOffTest: { ...well.leakOffTest, lotEmw: 13 } })),
+    );
+    await pressControl("Recalculate");
+    expect(screen.getByText("14.2 ppg → 13.0 ppg")).toBeOnTheScreen();
+
+    await pressControl("Recalculate");
+
+    // (13 - 10) * 0.052 * 6500
+    expect(getFigureText("MAASP")).toBe("1014 psi");
+    expect(screen.queryByText("Draft")).toBeNull();
+  });
+
+  test.each([
+    ["the well holds", {}],
+    ["the well no longer holds", { slowRates: [] }],
+  ])("marks a slow rate that %s as old when it takes a new pump output", async (_description, wellChanges) => {
+    await renderResult("vertical", {}, changeWell(wellChanges), ({ pumps }) => ({
+      pumps: [{ ...pumps[0], outputPerStroke: 0.2 }],
+    }));
+
+    await pressControl("Recalculate");
+    await pressControl("Recalculate");
+
+    expect(screen.getByText(/^The pump output has changed since it was taken/)).toBeOnTheScreen();
+  });
+
   test("is printed", async () => {
     const services = await renderResult("vertical", {}, changeWell({ mudWeight: 11 }));
 
@@ -172,6 +209,36 @@ describe("draft status", () => {
 });
 
 describe("Print", () => {
+  test("warns of an old slow rate", async () => {
+    const services = await renderResult("vertical", { slowRateExpiryCause: "depth" });
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toContain("The slow rate is old. The depth has changed");
+  });
+
+  test("warns against the schedule in the Driller's first circulation", async () => {
+    const services = await renderResult("vertical");
+    await pressControl("Driller’s", "radio");
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toMatch(/Not for the first circulation\..* Drill pipe pressure schedule/);
+  });
+
+  test.each([
+    ["the rule for strokes and time", "Strokes = volume ÷ 0.1190 bbl/stk. Time = strokes ÷ 35 SPM."],
+    // 4² / 1029.4 bbl/ft over 4330 ft
+    ["the choke line's length and capacity", "Choke line 4330 0.0155 67.3"],
+    ["the formula of the influx length", "Influx length along hole Gain around"],
+  ])("includes %s", async (_description, expectedText) => {
+    const services = await renderResult("subsea");
+
+    await pressControl("Print");
+
+    expect(getPrintedText(services)).toContain(expectedText);
+  });
+
   test("reports a PDF that cannot be created", async () => {
     const { pdf } = await renderResult("vertical");
     pdf.createFile.mockRejectedValue(new Error("Rendering failed"));
@@ -208,4 +275,18 @@ test("returns to the well's list after a deletion", async () => {
   await pressControl("Delete");
 
   expect(screen.getByText("No kill sheets yet")).toBeOnTheScreen();
+});
+
+test("leaves the sheet before its deletion is written", async () => {
+  const { store } = await renderApp("/wells/vertical/kill-sheets", [
+    addPreparedWell("vertical"),
+    addSampleKillSheet("vertical"),
+  ]);
+  await navigateTo("/kill-sheets/vertical");
+  jest.spyOn(store, "set").mockReturnValue(new Promise(() => undefined));
+
+  await pressControl("Delete kill sheet");
+  await pressControl("Delete");
+
+  expect(screen.getByText("Ready for a kick")).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ function renderFigureRow(figure: Figure): ReactElement {
 
 export function DetailSections({ data, figures }: SheetViewProps): ReactElement {
   const { formatText } = useQuantityFormatter(data.well.unitSystem);
-  const { inputs, pressures, segments, influx, barite, mudVolume } = figures;
+  const { inputs, pressures, subsea, segments, influx, barite, mudVolume } = figures;
   const { influxType } = data.results;
   // These two are among the key figures.
   const otherSegments = listSegmentFigures(data, segments).filter(
@@ -42,7 +42,10 @@ export function DetailSections({ data, figures }: SheetViewProps): ReactElement 
         </ListCard>
       </Section>
       <Section title="Weight up">
-        <ListCard>{[barite.mass, barite.sacks, barite.volumeGain, mudVolume].map(renderFigureRow)}</ListCard>
+        <ListCard>
+          {[barite.mass, barite.sacks, barite.volumeGain, mudVolume].map(renderFigureRow)}
+          {subsea && <FigureRow figure={subsea.riserMargin} note="Not added to kill mud" />}
+        </ListCard>
       </Section>
       <Section title="Calculated from">
         <ListCard>

@@ -5,7 +5,7 @@ import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import type { PumpingFigures } from "../../../presentation/figures/volume-figures";
 import type { SheetData } from "../../../presentation/kill-sheet/sheet-data";
-import { describeKillSheetWarning, getWarningSeverity } from "../../../presentation/kill-sheet/warning-messages";
+import { listSheetWarnings } from "../../../presentation/kill-sheet/sheet-notices";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import { MaaspCard } from "./maasp-card";
 import type { SheetViewProps } from "./sheet-view-props";
@@ -32,12 +32,8 @@ export function KeyFigures({ data, figures }: SheetViewProps): ReactElement {
   return (
     <>
       <FigureTile figure={pressures.kmw} variant="leadFigure" note={describeWeightUp(data, formatter)} />
-      {data.results.warnings.map((warning) => (
-        <Notice
-          key={warning.code}
-          severity={getWarningSeverity(warning)}
-          {...describeKillSheetWarning(warning, formatter)}
-        />
+      {listSheetWarnings(data, formatter).map((warning) => (
+        <Notice key={warning.title} {...warning} />
       ))}
       <FigureTileRow>
         <FigureTile figure={pressures.icp} />

@@ -1,13 +1,12 @@
-import { Caption, Divider, ProgressBar } from "@standpipe/ui";
+import { hasReachedMaasp } from "@standpipe/engine";
+import { Caption, Divider } from "@standpipe/ui";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
+import { LimitBar } from "../../../components/limit-bar";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
-
-/** The fraction of MAASP above which the bar warns. */
-const WARNING_FRACTION = 0.8;
 
 function MaaspMargin({ data }: Pick<SheetViewProps, "data">): ReactNode {
   const { formatText } = useQuantityFormatter(data.well.unitSystem);
@@ -15,15 +14,13 @@ function MaaspMargin({ data }: Pick<SheetViewProps, "data">): ReactNode {
   const { maasp, maaspMargin } = data.results;
   if (sicp === undefined || maasp === undefined || maaspMargin === undefined) return null;
 
-  const isExceeded = maaspMargin <= 0;
-  const fraction = isExceeded ? 1 : sicp / maasp;
-  const safeColor = fraction > WARNING_FRACTION ? "warning" : "success";
+  const isExceeded = hasReachedMaasp(sicp, maasp);
   const marginText = isExceeded
     ? `${formatText(-maaspMargin, "pressure", "up")} above`
     : `${formatText(maaspMargin, "pressure", "down")} below`;
   return (
     <View className="-mt-1 gap-1 px-4 pb-3">
-      <ProgressBar fraction={fraction} color={isExceeded ? "destructive" : safeColor} />
+      <LimitBar fraction={isExceeded ? 1 : sicp / maasp} />
       <Caption>
         SICP {formatText(sicp, "pressure", "entered")} is {marginText} MAASP
       </Caption>

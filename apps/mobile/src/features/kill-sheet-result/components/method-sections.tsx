@@ -1,25 +1,30 @@
-import type { KillMethod } from "@standpipe/engine";
-import { Badge, ListCard, Section, SegmentedControl, Text } from "@standpipe/ui";
+import { Badge, ListCard, Notice, Section, Text } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { listKillSteps } from "../../../presentation/kill-sheet/kill-steps";
-import { createOptions, KILL_METHOD_LABELS } from "../../../presentation/labels";
+import { KILL_METHOD_LABELS } from "../../../presentation/labels";
 import { useDisplaySettings } from "../../../state/use-settings";
+import { MethodControl, type KillMethodSelection } from "../../kill-monitor";
 import { ScheduleSection } from "./schedule-section";
 import type { SheetViewProps } from "./sheet-view-props";
 
-const METHOD_OPTIONS = createOptions(KILL_METHOD_LABELS);
-
 interface MethodSectionsProps extends SheetViewProps {
-  readonly method: KillMethod;
-  readonly onMethodChange: (method: KillMethod) => void;
+  readonly methodSelection: KillMethodSelection;
 }
 
-export function MethodSections({ data, figures, method, onMethodChange }: MethodSectionsProps): ReactElement {
+export function MethodSections({ data, figures, methodSelection }: MethodSectionsProps): ReactElement {
+  const { method, isFixed } = methodSelection;
   const steps = listKillSteps(method, data, figures, useDisplaySettings());
   return (
     <View className="gap-2 pt-3">
-      <SegmentedControl label="Kill method" options={METHOD_OPTIONS} value={method} onChange={onMethodChange} />
+      <MethodControl {...methodSelection} />
+      {isFixed && (
+        <Notice
+          severity="info"
+          title={`${KILL_METHOD_LABELS[method]} method`}
+          detail="The method is fixed because pumping is logged on this sheet."
+        />
+      )}
       {method === "waitAndWeight" && <ScheduleSection data={data} />}
       <Section title={`Steps, ${KILL_METHOD_LABELS[method]} method`}>
         <ListCard>

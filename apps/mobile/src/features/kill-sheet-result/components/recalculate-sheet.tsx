@@ -1,3 +1,4 @@
+import type { SnapshotChange } from "@standpipe/engine";
 import { Button, Caption, SegmentedControl, Sheet, Text } from "@standpipe/ui";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -5,9 +6,10 @@ import { View } from "react-native";
 import type { RouteKillSheet } from "../../../components/kill-sheet-scope";
 import { useCollection } from "../../../state/app-store-context";
 import { rebaseKillSheet } from "../../../state/kill-sheets";
+import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
 import { useKillSheetActions } from "../../../state/use-kill-sheet-actions";
 import { useQuantityFormatter } from "../../../state/use-settings";
-import { describeSnapshotChange, describeValueChange } from "../change-messages";
+import { describeSnapshotChange } from "../change-messages";
 
 interface RecalculateSheetProps {
   readonly routeSheet: RouteKillSheet;
@@ -21,14 +23,25 @@ export function RecalculateSheet({
   const pumps = useCollection("pumps");
   const formatter = useQuantityFormatter(well.unitSystem);
   const { commitSheet } = useKillSheetActions();
+  const currentTimestamp = useCurrentTimestamp();
   const [mudWeightSource, setMudWeightSource] = useState<"shutIn" | "well">("shutIn");
 
   const shutInMudWeight = sheet.snapshot.mudWeight;
-  const content = rebaseKillSheet(sheet, well, pumps, mudWeightSource === "well" ? well.mudWeight : shutInMudWeight);
-  const lotChanges =
+  const content = rebaseKillSheet(
+    sheet,
+    well,
+    pumps,
+    mudWeightSource === "well" ? well.mudWeight : shutInMudWeight,
+    currentTimestamp,
+  );
+  // The sheet's LOT can differ from the one that the well had, and it is the sheet's that is replaced.
+  const listedChanges: readonly SnapshotChange[] =
     content.lotEmw === sheet.lotEmw
-      ? []
-      : [describeValueChange({ property: "lotEmw", oldValue: sheet.lotEmw, newValue: content.lotEmw }, formatter)];
+      ? changes
+      : [
+          ...changes.filter(({ property }) => property !== "lotEmw"),
+          { kind: "value", property: "lotEmw", oldValue: sheet.lotEmw, newValue: content.lotEmw },
+        ];
 
   function handleRecalculate(): void {
     const calculatedSheet = commitSheet(content);
@@ -40,16 +53,16 @@ export function RecalculateSheet({
   return (
     <Sheet title="What has changed" onClose={onClose}>
       <View className="gap-2 rounded-xl bg-input p-3">
-        {[...changes.map((change) => describeSnapshotChange(change, formatter)), ...lotChanges].map(
-          ({ label, text }) => (
+        {listedChanges
+          .map((change) => describeSnapshotChange(change, formatter))
+          .map(({ label, text }) => (
             <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-2">
               <Text color="muted-foreground">{label}</Text>
               <Text variant="bodyStrong" className="shrink">
                 {text}
               </Text>
             </View>
-          ),
-        )}
+          ))}
       </View>
       {well.mudWeight !== shutInMudWeight && (
         <>

@@ -1,8 +1,9 @@
-import { Card, DataTable, Drawing, Notice, Section, SegmentedControl, useCardContentWidth } from "@standpipe/ui";
+import { DataTable, Notice, Section, SegmentedControl } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
-import { drawLineChart } from "../../../presentation/chart/line-chart";
+import { LineChartCard } from "../../../components/line-chart-card";
 import { createScheduleChart } from "../../../presentation/kill-sheet/schedule-chart";
 import { createCheckpointTable, createScheduleTable } from "../../../presentation/kill-sheet/schedule-tables";
+import { DRILLERS_SCHEDULE_MESSAGE } from "../../../presentation/kill-sheet/sheet-notices";
 import { describeScheduleCorrection } from "../../../presentation/kill-sheet/warning-messages";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
@@ -19,7 +20,6 @@ interface ScheduleSectionProps extends Pick<SheetViewProps, "data"> {
 }
 
 export function ScheduleSection({ data, isForReferenceOnly = false }: ScheduleSectionProps): ReactElement {
-  const width = useCardContentWidth();
   const formatter = useQuantityFormatter(data.well.unitSystem);
   const [spacing, setSpacing] = useState<"steps" | "interval">("steps");
   const { scheduleCorrection, strokesToBit, segments } = data.results;
@@ -35,19 +35,11 @@ export function ScheduleSection({ data, isForReferenceOnly = false }: ScheduleSe
 
   return (
     <Section title={TITLE}>
-      {isForReferenceOnly && (
-        <Notice
-          severity="warning"
-          title="Not for the first circulation"
-          detail="Following this schedule with original mud underbalances the well."
-        />
-      )}
+      {isForReferenceOnly && <Notice severity="warning" {...DRILLERS_SCHEDULE_MESSAGE} />}
       {scheduleCorrection && (
         <Notice severity="warning" {...describeScheduleCorrection(scheduleCorrection, formatter)} />
       )}
-      <Card>
-        <Drawing {...drawLineChart({ ...chart, width, height: 176 })} summary={chart.summary} />
-      </Card>
+      <LineChartCard chart={chart} summary={chart.summary} />
       {surfaceLineStrokes > 0 && (
         <Notice
           severity="info"

@@ -1,6 +1,7 @@
 import { Button, Notice } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
+import { ReplacedSheetNotice } from "../../../components/replaced-sheet-notice";
 import { RecalculateSheet } from "./recalculate-sheet";
 
 const CHANGE_DETAIL = "The well or the pump has changed since this sheet was calculated.";
@@ -22,7 +23,8 @@ export function StatusNotices(): ReactElement {
           detail="The figures are valid and can be printed. They are lost if the app closes before Save works."
         />
       )}
-      {routeSheet.log && (
+      <ReplacedSheetNotice />
+      {routeSheet.log && routeSheet.replacementId === undefined && (
         <Notice
           severity={hasChanges ? "warning" : "info"}
           title="This sheet has a kill log"

@@ -32,12 +32,7 @@ export function PreKickSections({ well }: WellProps): ReactElement {
             }
             hasWarning={!leakOffTest}
             value={
-              <QuantityValue
-                value={leakOffTest && resolveLotEmw(leakOffTest, well)}
-                quantity="density"
-                rounding="down"
-                unitSystem={unitSystem}
-              />
+              <QuantityValue value={resolveLotEmw(well)} quantity="density" rounding="down" unitSystem={unitSystem} />
             }
             onPress={() => setOpenSheet("leakOff")}
           />

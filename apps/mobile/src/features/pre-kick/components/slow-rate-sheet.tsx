@@ -1,5 +1,5 @@
 import { MAXIMUM_SLOW_RATES_PER_PUMP } from "@standpipe/engine";
-import { Button, Caption, SegmentedControl } from "@standpipe/ui";
+import { Button, Caption } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import type { FormIssue, FormValues } from "../../../components/form/field-definitions";
 import { FieldRow } from "../../../components/form/field-row";
@@ -12,7 +12,7 @@ import { findPump, getPumpOutput } from "../../../state/pumps";
 import { useRecordUpdates } from "../../../state/use-record-updates";
 import { updateWell } from "../../../state/wells";
 import type { SlowRate } from "../../../storage/schemas/pre-kick";
-import { PumpSheet } from "../../pumps";
+import { PumpChoice, PumpSheet } from "../../pumps";
 import { SLOW_RATE_FIELDS } from "../pre-kick-forms";
 
 type SlowRateValues = FormValues<typeof SLOW_RATE_FIELDS>;
@@ -75,16 +75,8 @@ export function SlowRateSheet({ well, slowRate, onClose }: SlowRateSheetProps): 
         onDelete={slowRate && handleDelete}
         onClose={onClose}
       >
-        {pump ? (
-          <SegmentedControl
-            label="Pump"
-            options={pumps.map(({ id, name }) => ({ value: id, label: name }))}
-            value={pump.id}
-            onChange={setSelectedPumpId}
-          />
-        ) : (
-          <Button label="Add pump" icon="plus" variant="secondary" onPress={() => setIsAddingPump(true)} />
-        )}
+        <PumpChoice pumpId={pump?.id} onChange={setSelectedPumpId} />
+        {!pump && <Button label="Add pump" icon="plus" variant="secondary" onPress={() => setIsAddingPump(true)} />}
         <FieldRow form={form} names={["scrPressure", "scrSpm"]} isLastRow={!isSubsea} />
         {isSubsea && <FieldRow form={form} names={["chokeLineFriction"]} />}
         {isSubsea && <Caption>Take the slow rate pressure with returns up the riser.</Caption>}

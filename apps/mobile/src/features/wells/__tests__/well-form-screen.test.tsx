@@ -163,6 +163,16 @@ describe("a duplicate", () => {
   });
 });
 
+test("leaves the well's form before the deletion is written", async () => {
+  const { store } = await renderApp("/wells/vertical/edit", [addPreparedWell("vertical")]);
+  jest.spyOn(store, "set").mockReturnValue(new Promise(() => undefined));
+
+  await pressControl("Delete well");
+  await pressControl("Delete");
+
+  expect(screen.getByRole("button", { name: "Kick" })).toBeOnTheScreen();
+});
+
 test("returns to Home after Delete well", async () => {
   await renderApp("/wells/vertical/edit", [addPreparedWell("vertical")]);
 

@@ -1,0 +1,55 @@
+import {
+  createKillPlan,
+  getFirstStageName,
+  hasPumpingBegun,
+  KILL_METHODS,
+  type KillMethod,
+  type KillPlan,
+} from "@standpipe/engine";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useRouteKillSheet } from "../../components/kill-sheet-scope";
+import { useAppStore } from "../../state/app-store-context";
+import { commitKillLog } from "../../state/unsaved-records";
+import type { KillLog } from "../../storage/schemas/kill-log";
+
+export interface KillMethodSelection {
+  readonly method: KillMethod;
+  /** The first pump or stroke event fixes the method. */
+  readonly isFixed: boolean;
+  readonly selectMethod: (method: KillMethod) => void;
+}
+
+/** Entries from before pumping belong to the first stage, which depends on the method. */
+function moveLogToPlan(log: KillLog, plan: KillPlan): KillLog {
+  const stageName = getFirstStageName(plan);
+  return {
+    ...log,
+    method: plan.method,
+    events: log.events.map((event) => ({ ...event, stageName })),
+    readings: log.readings.map((reading) => ({ ...reading, stageName })),
+  };
+}
+
+/** The method of the route's sheet: its log's, or else the selected one, the route's or the replaced sheet's. */
+export function useKillMethod(): KillMethodSelection {
+  const { sheet, results, log, previousLog } = useRouteKillSheet();
+  const parameters = useLocalSearchParams<{ method?: string }>();
+  const appStore = useAppStore();
+  // A screen stays mounted when a replacement takes over its route.
+  const [methodsBySheetId, setMethodsBySheetId] = useState<Readonly<Record<string, KillMethod>>>({});
+  const routeMethod = KILL_METHODS.find((name) => name === parameters.method);
+
+  function selectMethod(method: KillMethod): void {
+    setMethodsBySheetId({ [sheet.id]: method });
+    if (!log || log.method === method) return;
+    const planResult = createKillPlan(sheet.snapshot, sheet, results, method);
+    if (planResult.ok) void commitKillLog(appStore, moveLogToPlan(log, planResult.value));
+  }
+
+  return {
+    method: log?.method ?? methodsBySheetId[sheet.id] ?? routeMethod ?? previousLog?.method ?? "waitAndWeight",
+    isFixed: log !== undefined && hasPumpingBegun(log.events),
+    selectMethod,
+  };
+}
