@@ -16,6 +16,7 @@ import {
   createTitledBlock,
   createWarningBlock,
   estimateRowHeight,
+  joinBlocks,
   REPORT_METRICS,
   sumHeights,
   type ReportBlock,
@@ -24,6 +25,7 @@ import type { Report } from "./report-document";
 import { createCalculationBlocks, createScheduleBlocks, createSummaryBlocks, type PrintedSheet } from "./sheet-parts";
 
 const CHART_SIZE = { width: 345, height: 280 } as const;
+const REFERENCE_CHART_SIZE = { ...CHART_SIZE, height: 205 } as const;
 
 const DRAFT_BLOCK = createWarningBlock({
   title: "DRAFT: out of date",
@@ -38,20 +40,25 @@ function createStepsBlock({ data, figures, display }: PrintedSheet, method: Kill
   });
 }
 
-function createPumpingBlocks(sheet: PrintedSheet): ReportBlock[] {
+/** A page break never separates the schedule from its warnings. */
+function createPumpingBlocks(sheet: PrintedSheet, isForReferenceOnly: boolean): ReportBlock[] {
   const { data, display } = sheet;
   const formatter = createQuantityFormatter(data.well.unitSystem, display);
   const correction = data.results.scheduleCorrection;
   const chart = createScheduleChart(data, formatter);
   const chartTitle = correction ? "Corrected (solid) and straight line (dashed)" : "Pressure chart";
-  const scheduleBlock = createColumnsBlock(
-    createScheduleBlocks(sheet),
-    chart ? [createChartBlock(chartTitle, { ...chart, ...CHART_SIZE })] : [],
-  );
+  const chartSize = isForReferenceOnly ? REFERENCE_CHART_SIZE : CHART_SIZE;
+  const scheduleBlock = joinBlocks([
+    ...(isForReferenceOnly ? [createWarningBlock(DRILLERS_SCHEDULE_MESSAGE)] : []),
+    ...(correction ? [createWarningBlock(describeScheduleCorrection(correction, formatter))] : []),
+    createColumnsBlock(
+      createScheduleBlocks(sheet, isForReferenceOnly),
+      chart ? [createChartBlock(chartTitle, { ...chart, ...chartSize })] : [],
+    ),
+  ]);
   if (!correction) return [scheduleBlock];
 
   return [
-    createWarningBlock(describeScheduleCorrection(correction, formatter)),
     scheduleBlock,
     ...createTableBlocks("Crossovers and survey points", createCheckpointTable(data, correction, formatter)),
   ];
@@ -59,11 +66,10 @@ function createPumpingBlocks(sheet: PrintedSheet): ReportBlock[] {
 
 /** The Driller's method leads with its steps, because its schedule is for reference only. */
 function createMethodBlocks(sheet: PrintedSheet, method: KillMethod): ReportBlock[] {
-  const pumpingBlocks = createPumpingBlocks(sheet);
+  const isDrillers = method === "drillers";
+  const pumpingBlocks = createPumpingBlocks(sheet, isDrillers);
   const stepsBlock = createStepsBlock(sheet, method);
-  return method === "drillers"
-    ? [stepsBlock, createWarningBlock(DRILLERS_SCHEDULE_MESSAGE), ...pumpingBlocks]
-    : [...pumpingBlocks, stepsBlock];
+  return isDrillers ? [stepsBlock, ...pumpingBlocks] : [...pumpingBlocks, stepsBlock];
 }
 
 export function createKillSheetReport(

@@ -61,6 +61,11 @@ export function createColumnsBlock(...columns: readonly (readonly ReportBlock[])
   };
 }
 
+/** Keeps `blocks` on one page. */
+export function joinBlocks(blocks: readonly ReportBlock[]): ReportBlock {
+  return { html: createHtml`${blocks.map(({ html }) => html)}`, height: sumHeights(blocks) };
+}
+
 /** Puts half-width blocks side by side, two in each row. */
 export function pairBlocks(blocks: readonly ReportBlock[]): ReportBlock[] {
   return blocks.flatMap((block, index) =>

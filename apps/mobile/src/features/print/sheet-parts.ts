@@ -20,6 +20,7 @@ export interface PrintedSheet {
   readonly pumpName: string | undefined;
 }
 
+const SCHEDULE_TITLE = "Drill pipe pressure schedule, Wait and Weight";
 const SIGNATURE_LINE = "_".repeat(34);
 const SIGNATURE_BLOCK: ReportBlock = {
   html: createHtml`<p class="signature"><span>Checked by ${SIGNATURE_LINE}</span><span>Date and time ${SIGNATURE_LINE}</span></p>`,
@@ -94,11 +95,12 @@ export function createSummaryBlocks(sheet: PrintedSheet): ReportBlock[] {
   ];
 }
 
-/** The schedule with a blank column for the pressures that the crew reads. */
-export function createScheduleBlocks({ data, display }: PrintedSheet): ReportBlock[] {
+/** Unless it is for reference only, the schedule has a blank column for the pressures that the crew reads. */
+export function createScheduleBlocks({ data, display }: PrintedSheet, isForReferenceOnly = false): ReportBlock[] {
   const table = createScheduleTable(data, createQuantityFormatter(data.well.unitSystem, display));
+  if (isForReferenceOnly) return createTableBlocks(SCHEDULE_TITLE, table);
   const columns = [...table.columns, { title: "Actual", unit: display.units.pressure.symbol }];
-  return createTableBlocks("Drill pipe pressure schedule, Wait and Weight", { ...table, columns }, true);
+  return createTableBlocks(SCHEDULE_TITLE, { ...table, columns }, true);
 }
 
 /** What a supervisor needs to check the sheet line by line. */

@@ -94,7 +94,7 @@ describe("a reading", () => {
 
   test.each([
     ["below", "100", "Above MAASP at 100 strokes"],
-    ["above", "3500", "Above MAASP at 3500 strokes. Can be normal with the influx above the shoe."],
+    ["above", "3500", "Above MAASP at 3500 strokes, but influx above shoe"],
   ])("over MAASP is explained for an influx %s the shoe", async (_position, strokes, expectedNote) => {
     await startKill({ methodLabel: "Driller’s" });
 
@@ -217,6 +217,17 @@ describe("a sheet that is edited during a kill", () => {
     await setStrokes("900");
 
     expect(getFigureText("Hold casing pressure")).toBe("600 psi");
+  });
+
+  test("has a replacement that starts in the first stage of another method", async () => {
+    await renderApp(`${SHEET_URL}/edit`, LOGGED_KILL);
+    await pressControl("Calculate");
+    await pressControl("Driller’s", "radio");
+    await pressControl("Track kill");
+
+    await setStrokes("840");
+
+    expect(getScheduledPressure()).toBe("1120 psi");
   });
 
   test("keeps its log while its replacement is tracked", async () => {

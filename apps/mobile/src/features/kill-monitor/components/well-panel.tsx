@@ -27,7 +27,7 @@ function LastCasingTile({ monitor, counter }: LiveMonitorProps): ReactElement {
   const fluids = locateKillFluids(monitor.plan, reading, monitor.forecastSamples);
   const note = `Above MAASP at ${positionText}`;
   return isInfluxAboveShoe(monitor.sheet.snapshot, fluids) ? (
-    <ValueTile {...tileProps} color="warning" note={`${note}. Can be normal with the influx above the shoe.`} />
+    <ValueTile {...tileProps} color="warning" note={`${note}, but influx above shoe`} />
   ) : (
     <ValueTile {...tileProps} color="destructive" note={note} />
   );
