@@ -1,9 +1,9 @@
 import { OverlayProvider } from "@gluestack-ui/core/overlay/creator";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { PropsWithChildren, ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ConfirmationProvider } from "./overlays/confirmation";
+import { SheetHost } from "./overlays/sheet-host";
 import { ToastProvider } from "./overlays/toast";
 import { ThemeColorsProvider } from "./theme/theme-colors";
 
@@ -16,7 +16,7 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement {
           <OverlayProvider>
             <ToastProvider>
               <ConfirmationProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetHost>{children}</SheetHost>
               </ConfirmationProvider>
             </ToastProvider>
           </OverlayProvider>

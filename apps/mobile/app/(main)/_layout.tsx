@@ -4,5 +4,6 @@ import type { ReactElement } from "react";
 export const unstable_settings = { anchor: "index" };
 
 export default function MainLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // iOS 26 would otherwise go back on a swipe from anywhere, also across a slider or the kill monitor.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }

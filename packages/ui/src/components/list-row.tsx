@@ -26,7 +26,8 @@ const MINIMUM_TITLE_WIDTH = 108;
 /** The title's share of a wrapping row. A value that leaves it less moves to the next line. */
 export function RowTitleColumn({ children }: PropsWithChildren): ReactElement {
   const { fontScale } = useWindowDimensions();
-  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}>{children}</View>;
+  // No flexShrink: Yoga ignores the basis of the only child that both grows and shrinks.
+  return <View style={{ flexGrow: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}>{children}</View>;
 }
 
 export function ListRow({

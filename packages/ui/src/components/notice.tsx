@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import { View } from "react-native";
+import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { Icon } from "./icon";
 import { Caption, Text } from "./text";
 
@@ -41,10 +41,16 @@ export function Notice({ severity, title, detail, children }: PropsWithChildren<
 /** A message without a background, under a field or inside a card. */
 export function InlineNotice({ severity, title, detail }: NoticeProps): ReactElement {
   const { icon, color } = SEVERITIES[severity];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (severity === "error") AccessibilityInfo.announceForAccessibility(title);
+  }, [severity, title]);
+
   return (
     <View className="flex-row gap-2">
       <Icon name={icon} color={color} size={20} />
-      <View accessible role={severity === "error" ? "alert" : undefined} aria-live="polite" className="flex-1">
+      <View accessible role={severity === "error" ? "alert" : undefined} className="flex-1">
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>

@@ -1,9 +1,11 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { Keyboard, Pressable, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useResolveClassNames } from "uniwind";
 import { useContentWidth } from "../layout/content-column";
+import { Sheet } from "../overlays/sheet";
 import { useThemeColors } from "../theme/theme-colors";
+import { useIsScreenReaderEnabled } from "../use-is-screen-reader-enabled";
 import { Icon, type IconName } from "./icon";
 import type { ChoiceOption } from "./segmented-control";
 import { Caption, Text } from "./text";
@@ -60,6 +62,9 @@ export function SelectField<Value extends string>({
   const width = useContentWidth();
   const listStyle = useResolveClassNames("overflow-hidden rounded-card border-0");
   const dropdownRef = useRef<IDropdownRef>(null);
+  // VoiceOver reads the library's list as one element, so a screen reader gets the options in a Sheet.
+  const usesSheet = useIsScreenReaderEnabled();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value) ?? { label: placeholder };
 
   function renderTrigger(isOpen?: boolean): ReactElement {
@@ -72,7 +77,8 @@ export function SelectField<Value extends string>({
         className="min-h-13 flex-1 flex-row items-center gap-1 rounded-input bg-input px-3 py-1 active:opacity-70"
         onPress={() => {
           Keyboard.dismiss();
-          dropdownRef.current?.open();
+          if (usesSheet) setIsSheetOpen(true);
+          else dropdownRef.current?.open();
         }}
       >
         <OptionText {...selectedOption} />
@@ -85,12 +91,14 @@ export function SelectField<Value extends string>({
     const isSelected = option.value === value;
     return (
       <Pressable
+        key={option.value}
         role="menuitem"
         aria-label={option.label}
         aria-selected={isSelected}
         className={`min-h-14 flex-row items-center gap-2 px-4 py-2 active:opacity-70 ${isSelected ? "bg-primary-muted" : ""}`}
         onPress={() => {
-          dropdownRef.current?.close();
+          if (usesSheet) setIsSheetOpen(false);
+          else dropdownRef.current?.close();
           onChange(option.value);
         }}
       >
@@ -98,6 +106,19 @@ export function SelectField<Value extends string>({
         <OptionText {...option} />
         {isSelected && <Icon name="check" color="primary" />}
       </Pressable>
+    );
+  }
+
+  if (usesSheet) {
+    return (
+      <>
+        {renderTrigger(isSheetOpen)}
+        {isSheetOpen && (
+          <Sheet title={label} onClose={() => setIsSheetOpen(false)}>
+            <View>{options.map(renderOption)}</View>
+          </Sheet>
+        )}
+      </>
     );
   }
 

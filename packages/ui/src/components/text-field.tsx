@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { use, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
-import { Pressable, TextInput, type TextInputProps } from "react-native";
+import { use, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
 import { withUniwind } from "uniwind";
 import { IsInSheetContext } from "../overlays/sheet";
 import { useThemeColors } from "../theme/theme-colors";
@@ -40,6 +40,7 @@ export function TextField({
   unit,
   icon,
   isInvalid = false,
+  autoFocus,
   ref,
   onBlur,
   ...inputProps
@@ -49,16 +50,19 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
+  // On iOS, native autoFocus does not select the text, so typing would append to a prefilled number.
+  const [needsSelection] = useState(autoFocus === true && value !== "");
+  useEffect(() => {
+    if (needsSelection) inputRef.current?.focus();
+  }, [needsSelection]);
+
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const isNumeric = unit !== undefined;
   const sizeClass = isNumeric && value.length <= LARGE_FONT_MAXIMUM_LENGTH ? "text-field" : "text-field-compact";
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      className={`flex-row items-center gap-1 rounded-input border-2 px-2 ${getBorderClasses(isInvalid, isFocused)}`}
-      onPress={() => inputRef.current?.focus()}
+    <View
+      className={`flex-row items-center rounded-input border-2 ${icon ? "pl-2" : ""} ${getBorderClasses(isInvalid, isFocused)}`}
     >
       {icon && <Icon name={icon} />}
       <Input
@@ -66,9 +70,10 @@ export function TextField({
         aria-label={label}
         accessibilityHint={unit}
         value={value}
-        className={`min-h-12 min-w-12 flex-1 font-body-semibold text-foreground outline-none ${sizeClass} ${isNumeric ? "p-0 text-right" : "px-1 py-2"}`}
+        className={`min-h-12 min-w-12 flex-1 font-body-semibold text-foreground web:outline-none ${sizeClass} ${isNumeric ? "py-0 pr-1 pl-2 text-right" : "px-3 py-2"}`}
         keyboardType={isNumeric ? "decimal-pad" : "default"}
         selectTextOnFocus={isNumeric}
+        autoFocus={autoFocus && !needsSelection}
         autoCorrect={false}
         autoComplete="off"
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
@@ -81,10 +86,16 @@ export function TextField({
         {...inputProps}
       />
       {isNumeric && (
-        <Caption aria-hidden maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}>
+        <Caption
+          aria-hidden
+          suppressHighlighting
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+          className="py-3 pr-2"
+          onPress={() => inputRef.current?.focus()}
+        >
           {unit}
         </Caption>
       )}
-    </Pressable>
+    </View>
   );
 }

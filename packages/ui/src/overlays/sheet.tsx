@@ -15,12 +15,12 @@ import {
 } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useResolveClassNames } from "uniwind";
 import { IconButton } from "../components/icon-button";
 import { Text } from "../components/text";
 import { ContentColumn } from "../layout/content-column";
 import { SafeAreaSpacer } from "../layout/safe-area-spacer";
 import { DISCARD_CONFIRMATION, useConfirmation } from "./confirmation";
+import { useSheetRegistration } from "./sheet-host";
 
 export const IsInSheetContext = createContext(false);
 
@@ -35,7 +35,11 @@ interface SheetProps {
   readonly onClose: () => void;
 }
 
-/** The library's own handle is a screen reader stop that does nothing. */
+// The library's own background and handle are screen reader stops that do nothing.
+function SheetBackground(): ReactElement {
+  return <View className="absolute inset-0 rounded-t-sheet bg-card" />;
+}
+
 function SheetHandle(): ReactElement {
   return <View className="my-2 h-1 w-9 self-center rounded-full bg-border" />;
 }
@@ -64,7 +68,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const requestConfirmation = useConfirmation();
-  const backgroundStyle = useResolveClassNames("rounded-t-sheet rounded-b-none bg-card");
+  useSheetRegistration();
 
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -78,11 +82,14 @@ export function Sheet({
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
     return () => {
       subscription.remove();
+      // The closing keyboard would cancel the library's own closing animation, but cannot cancel this one.
+      modal?.dismiss();
       Keyboard.dismiss();
     };
   }, []);
@@ -102,7 +109,7 @@ export function Sheet({
       enablePanDownToClose={!hasUnsavedChanges}
       enableContentPanningGesture={!hasDraggableContent}
       backdropComponent={hasUnsavedChanges ? BlockingBackdrop : ClosingBackdrop}
-      backgroundStyle={backgroundStyle}
+      backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >

@@ -91,6 +91,10 @@
   --text-field: 22px;
   --text-field-compact: 18px;
 
+  /* In pixels: on a phone, em resolves against 16 px whatever the font size. */
+  --tracking-tight: -0.6px;
+  --tracking-tighter: -2.6px;
+
   --radius-input: 10px;
   --radius-button: 14px;
   --radius-card: 16px;
