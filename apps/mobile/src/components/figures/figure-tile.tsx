@@ -1,8 +1,8 @@
 import { Caption, Icon, Text } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { FigurePressable, type FigureProps } from "./figure-pressable";
-import { FigureValue } from "./figure-value";
+import { hasExplanation } from "../../presentation/figures/figure";
+import { FigurePressable, PressableFigureValue, type FigureProps } from "./figure-pressable";
 
 interface FigureTileProps extends FigureProps {
   /** `leadFigure` is for the one figure that the user came for. */
@@ -21,6 +21,7 @@ export function FigureTile({
   note,
 }: FigureTileProps): ReactElement {
   const isLead = variant === "leadFigure";
+  const isExplained = hasExplanation(figure);
   const label = shortLabel ?? figure.label;
   return (
     <FigurePressable
@@ -33,12 +34,12 @@ export function FigureTile({
           <Text color="muted-foreground" className="flex-1">
             {label}
           </Text>
-          {figure.formula && figure.value !== undefined && <Icon name="function-variant" />}
+          {isExplained && <Icon name="function-variant" />}
         </View>
       ) : (
         <Caption>{label}</Caption>
       )}
-      <FigureValue figure={figure} variant={variant} color={isLead ? "primary" : "foreground"} />
+      <PressableFigureValue variant={variant} color={isLead ? "primary" : "foreground"} />
       {note !== undefined && <Caption>{note}</Caption>}
     </FigurePressable>
   );

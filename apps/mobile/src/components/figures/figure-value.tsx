@@ -4,7 +4,7 @@ import { describeUnavailableFigure, type Figure } from "../../presentation/figur
 import { formatFigure } from "../../presentation/figures/figure-explanation";
 import { useDisplaySettings } from "../../state/use-settings";
 
-interface FigureValueProps {
+export interface FigureValueProps {
   readonly figure: Figure;
   readonly variant?: ValueTextVariant;
   readonly color?: TextColor;

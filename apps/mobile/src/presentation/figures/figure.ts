@@ -29,6 +29,10 @@ export interface FigureFactory {
   readonly createResult: (definition: ResultDefinition) => Figure;
 }
 
+export function hasExplanation({ formula, value }: Figure): boolean {
+  return formula !== undefined && value !== undefined;
+}
+
 export function listFormulaTerms(formula: Formula = []): Figure[] {
   return [...new Set(formula.filter((part) => typeof part !== "string"))];
 }

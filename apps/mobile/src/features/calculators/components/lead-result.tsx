@@ -2,8 +2,7 @@ import { Caption, Icon, MAXIMUM_FONT_SCALE } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { FigurePressable } from "../../../components/figures/figure-pressable";
-import { FigureValue } from "../../../components/figures/figure-value";
+import { FigurePressable, PressableFigureValue } from "../../../components/figures/figure-pressable";
 import { formatFigure } from "../../../presentation/figures/figure-explanation";
 import { useCalculatorResults, type ControllerProps } from "../use-calculator-controller";
 
@@ -19,6 +18,7 @@ export function LeadResult({ controller }: ControllerProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const valueLength = formatFigure(lead, controller.form.units.display)?.value.length ?? 0;
+  const hasValue = lead.value !== undefined;
   const isCompact =
     isKeyboardVisible ||
     width / fontScale < LARGE_FIGURE_MINIMUM_WINDOW_WIDTH ||
@@ -32,9 +32,9 @@ export function LeadResult({ controller }: ControllerProps): ReactElement {
             {lead.label}
             {lead.note !== undefined && <Caption> · {lead.note}</Caption>}
           </Caption>
-          <FigureValue figure={lead} variant={isCompact ? "figure" : "leadFigure"} color="primary" />
+          <PressableFigureValue variant={isCompact ? "figure" : "leadFigure"} color="primary" />
         </View>
-        {lead.value !== undefined && <Icon name="function-variant" />}
+        {hasValue && <Icon name="function-variant" />}
       </FigurePressable>
       {warning && (
         <Caption

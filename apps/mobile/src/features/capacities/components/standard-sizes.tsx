@@ -1,6 +1,6 @@
 import { listStandardSizes, searchSizes } from "@standpipe/engine";
 import { Caption, Notice } from "@standpipe/ui";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { SizeList } from "./size-list";
 import { StandardSizeBrowser, type StandardSizeBrowserProps } from "./standard-size-browser";
 
@@ -26,12 +26,14 @@ function StandardSizeMatches({ kinds, query, onPress }: StandardSizesProps): Rea
 
 /** The standard sizes that match `query`. Without a query, they are browsed by kind. */
 export function StandardSizes({ kinds, query, onPress }: StandardSizesProps): ReactElement {
+  // The list renders at a lower priority, so that it never delays typing.
+  const listQuery = useDeferredValue(query);
   return (
     <>
-      {query.trim() === "" ? (
+      {listQuery.trim() === "" ? (
         <StandardSizeBrowser key={kinds[0]} kinds={kinds} onPress={onPress} />
       ) : (
-        <StandardSizeMatches kinds={kinds} query={query} onPress={onPress} />
+        <StandardSizeMatches kinds={kinds} query={listQuery} onPress={onPress} />
       )}
       <Caption className="px-1">
         Nominal sizes, without tool joints, upsets, wear or washout. Check them against the tally.

@@ -1,6 +1,6 @@
 import { Button, ListCard, ListRow, SearchField, Section } from "@standpipe/ui";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { KickButton } from "../../../components/kick-button";
 import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
@@ -20,11 +20,13 @@ interface WellListProps {
 export function WellList({ wells }: WellListProps): ReactElement {
   const currentTimestamp = useCurrentTimestamp();
   const [query, setQuery] = useState("");
+  // The list renders at a lower priority, so that it never delays typing.
+  const listQuery = useDeferredValue(query);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   const isSearchable = wells.length > INITIAL_ROW_COUNT;
-  const isSearching = isSearchable && query.trim() !== "";
-  const matchingWells = isSearching ? searchWells(wells, query) : wells;
+  const isSearching = isSearchable && listQuery.trim() !== "";
+  const matchingWells = isSearching ? searchWells(wells, listQuery) : wells;
   const recentWell = isSearching ? undefined : wells[0];
   const listedWells = matchingWells.slice(0, rowCount).filter((well) => well !== recentWell);
   const hiddenCount = matchingWells.length - rowCount;
@@ -44,8 +46,9 @@ export function WellList({ wells }: WellListProps): ReactElement {
         </View>
       )}
       <ListCard>
-        {listedWells.map((well) => (
-          <WellListItem key={well.id} well={well} currentTimestamp={currentTimestamp} />
+        {listedWells.map((well, index) => (
+          // With the index as its key, a row is updated and not mounted again as the matches change.
+          <WellListItem key={isSearching ? index : well.id} well={well} currentTimestamp={currentTimestamp} />
         ))}
         {matchingWells.length === 0 && <ListRow title="No wells match" description="Try a shorter part of the name." />}
       </ListCard>

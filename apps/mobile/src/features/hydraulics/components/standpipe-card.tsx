@@ -1,10 +1,9 @@
 import { Caption, useThemeColors, type ColorToken } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { FigurePressable } from "../../../components/figures/figure-pressable";
+import { FigurePressable, PressableFigureValue } from "../../../components/figures/figure-pressable";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
-import { FigureValue } from "../../../components/figures/figure-value";
 import type { Figure } from "../../../presentation/figures/figure";
 import type { HydraulicsFigures } from "../figures/hydraulics-figures";
 
@@ -29,12 +28,15 @@ function listLossParts({ surfaceLoss, stringLoss, bit, annularLoss }: Hydraulics
   ];
 }
 
-function LegendLabel({ label, swatchClass }: Pick<LossPart, "label" | "swatchClass">): ReactElement {
+function LegendItem({ label, figure, swatchClass }: Omit<LossPart, "color">): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
-      <View className={`size-2.5 rounded-full ${swatchClass}`} />
-      <Caption>{label}</Caption>
-    </View>
+    <FigurePressable figure={figure} className="min-h-12 w-1/2 px-4 pt-1">
+      <View className="flex-row items-center gap-1">
+        <View className={`size-2.5 rounded-full ${swatchClass}`} />
+        <Caption>{label}</Caption>
+      </View>
+      <PressableFigureValue />
+    </FigurePressable>
   );
 }
 
@@ -52,10 +54,7 @@ function LossBar({ figures }: StandpipeCardProps): ReactElement {
       </View>
       <View className="flex-row flex-wrap">
         {parts.map(({ label, figure, swatchClass }) => (
-          <FigurePressable key={label} figure={figure} className="min-h-12 w-1/2 px-4 pt-1">
-            <LegendLabel label={label} swatchClass={swatchClass} />
-            <FigureValue figure={figure} />
-          </FigurePressable>
+          <LegendItem key={label} label={label} figure={figure} swatchClass={swatchClass} />
         ))}
       </View>
     </View>
