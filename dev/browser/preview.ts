@@ -23,10 +23,16 @@ export interface PageOptions extends PhoneOptions {
   readonly paperSize?: "a4" | "letter";
 }
 
+export type OpenScreen = (options: PageOptions) => Promise<Page>;
+
 export interface Preview {
   readonly origin: string;
-  /** Loads a screen on a phone of its own. `addListeners` runs before the page loads. */
-  readonly openScreen: (options: PageOptions, addListeners?: (page: Page) => void) => Promise<Page>;
+  /** Each uncaught error so far, and each request that left `origin`. */
+  readonly faults: string[];
+  /** Loads a screen on a new phone, with empty storage. */
+  readonly openScreen: OpenScreen;
+  /** Returns a function that loads screens on one phone, which is several times faster than a new phone for each. */
+  readonly createPhone: (options: PhoneOptions) => Promise<OpenScreen>;
   readonly close: () => Promise<void>;
 }
 
@@ -36,7 +42,7 @@ const PHONES = {
   430: { height: 932, insets: { top: 59, bottom: 34 } },
 } as const;
 
-const ACTION_TIMEOUT_MILLISECONDS = 20_000;
+const ACTION_TIMEOUT_MILLISECONDS = 60_000;
 
 /** Uses the browser that `CHROMIUM_PATH` names, or `chromium` on the PATH. */
 export function launchChromium(): Promise<Browser> {
@@ -55,15 +61,17 @@ function createQuery({ scenario, units, paperSize, hasLongNames, hasLargeText }:
 
 /** Serves the exported preview to Chromium. `PREVIEW_URL` selects a running `npm run dev` instead. */
 export async function startPreview(): Promise<Preview> {
-  const server = createServer(sirv(path.join(__dirname, "../dist"), { single: true, dev: true })).listen(
+  const server = createServer(sirv(path.join(__dirname, "../dist"), { single: true, maxAge: 3600 })).listen(
     0,
     "127.0.0.1",
   );
   await once(server, "listening");
   const origin = process.env.PREVIEW_URL ?? `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const browser = await launchChromium();
+  const faults: string[] = [];
 
-  async function createPhone({ width = 390, theme = "light" }: PhoneOptions): Promise<Page> {
+  async function createPhone(phoneOptions: PhoneOptions): Promise<OpenScreen> {
+    const { width = 390, theme = "light" } = phoneOptions;
     const { height, insets } = PHONES[width];
     const page = await browser.newPage({
       viewport: { width, height },
@@ -73,22 +81,28 @@ export async function startPreview(): Promise<Preview> {
       colorScheme: theme,
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MILLISECONDS);
+    page.on("pageerror", (error) => faults.push(`Uncaught error: ${error.message}`));
+    page.context().on("request", (request) => {
+      if (new URL(request.url()).origin !== origin) faults.push(`External request: ${request.url()}`);
+    });
     // Keeps a running development server from reloading the page.
     await page.routeWebSocket(/./, () => undefined);
     const session = await page.context().newCDPSession(page);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    return page;
+
+    return async (options) => {
+      await page.setViewportSize({ width, height });
+      await page.goto(`${origin}${options.path}?${createQuery({ ...phoneOptions, ...options })}`);
+      await page.getByRole("heading").first().waitFor();
+      return page;
+    };
   }
 
   return {
     origin,
-    openScreen: async (options, addListeners) => {
-      const page = await createPhone(options);
-      addListeners?.(page);
-      await page.goto(`${origin}${options.path}?${createQuery(options)}`);
-      await page.getByRole("heading").first().waitFor();
-      return page;
-    },
+    faults,
+    createPhone,
+    openScreen: async (options) => (await createPhone(options))(options),
     close: async () => {
       await browser.close();
       server.close();

@@ -3,18 +3,20 @@ import { test } from "node:test";
 import { auditScreen } from "../browser/screen-audit";
 import { SCREEN_STATES } from "../screen-states";
 import { openScreenState, PHONE_VARIANTS } from "../screen-states/screen-state";
-import { setUpPreview } from "./preview-fixture";
+import { setUpPreview, startTestPreview } from "./preview-fixture";
 
 /** Together they cover each width, both themes, long names, the longest figures and large text. */
 const VARIANT_NAMES = ["320-light", "430-dark", "large-text"];
 
-const openScreen = setUpPreview();
+const previewPromise = startTestPreview();
+const openScreen = setUpPreview(previewPromise);
+const phonePromises = VARIANT_NAMES.map(async (name) => (await previewPromise).createPhone(PHONE_VARIANTS[name]));
 
 for (const state of SCREEN_STATES) {
   test(`${state.name} has no overflow, small touch target, unlabelled control or low contrast`, async () => {
     const faultsByVariant = await Promise.all(
-      VARIANT_NAMES.map(async (variantName) => {
-        const faults = await auditScreen(await openScreenState(openScreen, state, PHONE_VARIANTS[variantName]));
+      VARIANT_NAMES.map(async (variantName, index) => {
+        const faults = await auditScreen(await openScreenState(await phonePromises[index], state));
         return faults.map((fault) => `${variantName}: ${fault}`);
       }),
     );

@@ -1,5 +1,5 @@
 import { printPdf, tapControl } from "../browser/page-actions";
-import type { PageOptions, Preview } from "../browser/preview";
+import type { OpenScreen, PageOptions } from "../browser/preview";
 
 /** A PDF that is captured by `npm run screenshots` and checked by the browser tests. */
 export interface PrintedDocument extends PageOptions {
@@ -37,7 +37,7 @@ export const PRINTED_DOCUMENTS: readonly PrintedDocument[] = DOCUMENTS.flatMap((
   (["a4", "letter"] as const).map((paperSize) => ({ ...document, paperSize, name: `${document.name}-${paperSize}` })),
 );
 
-export async function printDocument(openScreen: Preview["openScreen"], document: PrintedDocument): Promise<Buffer> {
+export async function printDocument(openScreen: OpenScreen, document: PrintedDocument): Promise<Buffer> {
   const page = await openScreen(document);
   if (document.methodLabel) await tapControl(page, document.methodLabel, "radio");
   const pdf = await printPdf(page, document.buttonLabel);

@@ -1,6 +1,6 @@
 import type { Page } from "playwright-core";
 import { waitForAnimations } from "../browser/page-actions";
-import type { PageOptions, PhoneOptions, Preview } from "../browser/preview";
+import type { OpenScreen, PageOptions, PhoneOptions } from "../browser/preview";
 
 /** A state that is captured by `npm run screenshots` and audited by the browser tests. */
 export interface ScreenState extends PageOptions {
@@ -19,12 +19,8 @@ export const PHONE_VARIANTS = {
   "large-text": { width: 390, theme: "light", hasLargeText: true },
 } as const satisfies Record<string, PhoneOptions>;
 
-export async function openScreenState(
-  openScreen: Preview["openScreen"],
-  state: ScreenState,
-  variant: PhoneOptions,
-): Promise<Page> {
-  const page = await openScreen({ ...variant, ...state });
+export async function openScreenState(openScreen: OpenScreen, state: ScreenState): Promise<Page> {
+  const page = await openScreen(state);
   if (state.prepare) {
     await state.prepare(page);
     await waitForAnimations(page);

@@ -3,7 +3,7 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import type { Page } from "playwright-core";
-import { startPreview, type PhoneOptions, type Preview } from "../browser/preview";
+import { startPreview, type OpenScreen, type Preview } from "../browser/preview";
 import { auditScreen } from "../browser/screen-audit";
 import { SCREEN_STATES } from "../screen-states";
 import { printDocument, PRINTED_DOCUMENTS, type PrintedDocument } from "../screen-states/printed-documents";
@@ -28,17 +28,17 @@ async function revealScrollingContent(page: Page): Promise<void> {
   await page.setViewportSize({ ...viewport, height: viewport.height + hiddenHeight });
 }
 
-async function captureState(
-  preview: Preview,
-  state: ScreenState,
+async function captureStates(
+  openScreen: OpenScreen,
+  states: readonly ScreenState[],
   variantName: string,
-  variant: PhoneOptions,
 ): Promise<void> {
-  const page = await openScreenState(preview.openScreen, state, variant);
-  await revealScrollingContent(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${state.name}.png`) });
-  for (const fault of await auditScreen(page)) console.warn(`${variantName}/${state.name}: ${fault}`);
-  await page.close();
+  for (const state of states) {
+    const page = await openScreenState(openScreen, state);
+    await revealScrollingContent(page);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${state.name}.png`) });
+    for (const fault of await auditScreen(page)) console.warn(`${variantName}/${state.name}: ${fault}`);
+  }
 }
 
 async function captureDocument(preview: Preview, document: PrintedDocument): Promise<void> {
@@ -57,9 +57,12 @@ async function captureScreenshots(): Promise<void> {
   const variants = Object.entries(PHONE_VARIANTS).filter(([variantName]) => variantName.match(values.variant));
   const preview = await startPreview();
   try {
-    for (const state of SCREEN_STATES.filter(({ name }) => name.match(values.name))) {
-      await Promise.all(variants.map(([variantName, variant]) => captureState(preview, state, variantName, variant)));
-    }
+    const states = SCREEN_STATES.filter(({ name }) => name.match(values.name));
+    await Promise.all(
+      variants.map(async ([variantName, variant]) =>
+        captureStates(await preview.createPhone(variant), states, variantName),
+      ),
+    );
     if (PDF_VARIANT_NAME.match(values.variant)) {
       for (const document of PRINTED_DOCUMENTS.filter(({ name }) => name.match(values.name))) {
         await captureDocument(preview, document);
