@@ -14,12 +14,23 @@ const SIGNIFICANT_DIGITS = 7;
 /** Runs the engine's tests, and returns the figures that they compared with each published case. */
 function collectCalculatedFigures(): Map<string, Figures> {
   const reportPath = path.join(mkdtempSync(path.join(tmpdir(), "standpipe-")), "figures.jsonl");
-  execSync("jest --selectProjects engine", { env: { ...process.env, PUBLISHED_FIGURES_PATH: reportPath }, stdio: "inherit" });
-  return new Map(readFileSync(reportPath, "utf8").trim().split("\n").map((line) => JSON.parse(line) as [string, Figures]));
+  execSync("jest --selectProjects engine", {
+    env: { ...process.env, PUBLISHED_FIGURES_PATH: reportPath },
+    stdio: "inherit",
+  });
+  return new Map(
+    readFileSync(reportPath, "utf8")
+      .trim()
+      .split("\n")
+      .map((line) => JSON.parse(line) as [string, Figures]),
+  );
 }
 
 function formatFigure(figures: Figures, figureName: string): string {
-  return [figures[figureName] ?? []].flat().map((value) => Number(value.toPrecision(SIGNIFICANT_DIGITS))).join(", ");
+  return [figures[figureName] ?? []]
+    .flat()
+    .map((value) => Number(value.toPrecision(SIGNIFICANT_DIGITS)))
+    .join(", ");
 }
 
 const figuresByCaseId = collectCalculatedFigures();
@@ -29,7 +40,10 @@ const caseSections = publishedCases.map(({ id, source, url, expected, tolerance,
   return [
     `### ${id}\n\n${url ? `[${source}](${url})` : source}\n`,
     "| Figure | Published | Standpipe | Tolerance |\n| --- | --: | --: | --: |",
-    ...Object.keys(expected).map((name) => `| \`${name}\` | ${[expected, calculated, tolerance].map((figures) => formatFigure(figures, name)).join(" | ")} |`),
+    ...Object.keys(expected).map(
+      (name) =>
+        `| \`${name}\` | ${[expected, calculated, tolerance].map((figures) => formatFigure(figures, name)).join(" | ")} |`,
+    ),
     omitted ? `\nNot compared: ${omitted}` : "",
   ].join("\n");
 });

@@ -10,9 +10,9 @@ export function getPublishedCase(caseId) {
 /** Asserts that `actualFigures` has every figure of the case, each within the case's tolerance. */
 export function expectPublishedFigures(caseId, actualFigures) {
   const { expected, tolerance } = getPublishedCase(caseId);
-// Set by `npm run docs:validation`, which builds its table from these lines.
-const reportPath = process.env.PUBLISHED_FIGURES_PATH;
-if (reportPath) appendFileSync(reportPath, `${JSON.stringify([caseId, actualFigures])}\n`);
+  // Set by `npm run docs:validation`, which builds its table from these lines.
+  const reportPath = process.env.PUBLISHED_FIGURES_PATH;
+  if (reportPath) appendFileSync(reportPath, `${JSON.stringify([caseId, actualFigures])}\n`);
 
   for (const [figureName, expectedFigure] of Object.entries(expected)) {
     const expectedValues = [expectedFigure].flat();

@@ -7,6 +7,8 @@ export function createReportStyles({ width, height, margin }: PdfDocument["page"
   const { lineHeight, writingRowHeight, titleHeight, blockGap, columnGap } = REPORT_METRICS;
   return createHtml`
     @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+    /* iOS prints a CSS pixel as 0.8 pt, where the page heights assume 0.75 pt. */
+    @supports (-webkit-touch-callout: none) { html { zoom: 0.9375; } }
     * { box-sizing: border-box; margin: 0; }
     body { color: #000; font: 8.5pt/${lineHeight}pt Helvetica, Roboto, Arial, sans-serif; -webkit-text-size-adjust: none; }
     article + article { break-before: page; page-break-before: always; }

@@ -133,6 +133,17 @@ function drawString(
   ];
 }
 
+/** The well's axis down to bit depth. It shows only where no section covers it. */
+function drawCenterLine({ mdBit }: WellModel, { width, getY }: SchematicScale): DrawingShape {
+  return {
+    kind: "path",
+    d: `M${width / 2} ${getY(0)}V${getY(mdBit)}`,
+    stroke: "steel",
+    strokeWidth: 2,
+    strokeDasharray: "5 5",
+  };
+}
+
 export function drawWellbore(
   well: WellModel,
   scale: SchematicScale,
@@ -143,6 +154,7 @@ export function drawWellbore(
   );
   return [
     ...drawSurroundings(well, scale),
+    drawCenterLine(well, scale),
     ...drawBore(
       holeSpans,
       fluids.filter(({ conduit }) => conduit === "annulus"),

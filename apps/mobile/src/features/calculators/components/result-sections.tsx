@@ -1,16 +1,13 @@
-import { Card, Drawing, ListCard, Notice, Section, useCardContentWidth } from "@standpipe/ui";
+import { ListCard, Notice, Section } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { FigureRow } from "../../../components/figures/figure-row";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
-import { drawLineChart } from "../../../presentation/chart/line-chart";
+import { LineChartCard } from "../../../components/line-chart-card";
 import { useCalculatorResults, type ControllerProps } from "../use-calculator-controller";
 import { StepTableSection } from "./step-table-section";
 
-const CHART_HEIGHT = 192;
-
 export function ResultSections({ controller }: ControllerProps): ReactElement {
-  const width = useCardContentWidth();
   const { notices, stepTable, chart, sections } = useCalculatorResults(controller);
 
   return (
@@ -21,9 +18,7 @@ export function ResultSections({ controller }: ControllerProps): ReactElement {
       {stepTable && <StepTableSection {...stepTable} />}
       {chart && (
         <Section title={chart.title}>
-          <Card>
-            <Drawing {...drawLineChart({ ...chart, width, height: CHART_HEIGHT })} summary={chart.summary} />
-          </Card>
+          <LineChartCard chart={chart} summary={chart.summary} />
         </Section>
       )}
       {sections.map(({ title, tiles, rows }) => (
