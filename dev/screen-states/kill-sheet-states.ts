@@ -22,7 +22,7 @@ export const KILL_SHEET_STATES: readonly ScreenState[] = [
       await fillFields(page, { "Surface pressure": "1450", "Test mud weight": "11.6" });
     },
   },
-  { name: "kick-form", ...FORM, prepare: (page) => fillFields(page, KICK_READINGS) },
+  { name: "kick-form", ...FORM, units: "field", prepare: (page) => fillFields(page, KICK_READINGS) },
   { name: "kick-form-subsea", ...FORM, path: "/wells/subsea/kick" },
   { name: "kick-form-unprepared", path: "/wells/subsea/kick", scenario: "unprepared-wells" },
   {
@@ -33,6 +33,7 @@ export const KILL_SHEET_STATES: readonly ScreenState[] = [
   },
   {
     name: "kick-form-changed-rate",
+    units: "field",
     ...FORM,
     path: "/wells/subsea/kick",
     prepare: async (page) => {
@@ -55,6 +56,7 @@ export const KILL_SHEET_STATES: readonly ScreenState[] = [
     name: `result-${scenario}`,
     ...FORM,
     scenario,
+    units: "field",
     prepare: async (page) => {
       await fillFields(page, { SIDPP: KICK_READINGS.SIDPP });
       await tapControl(page, "Calculate");

@@ -95,3 +95,12 @@ test("a well's header names its own system and the display units", async () => {
 
   expect(screen.getByText("Surface · Field units, shown in metric")).toBeOnTheScreen();
 });
+
+test("a converted leak-off density is prefilled rounded down", async () => {
+  await renderApp("/wells/subsea/kick", [selectUnitPreset("northSea"), addPreparedWell("subsea")]);
+
+  await pressControl(/^LOT/);
+
+  // 13.9 ppg is 1.6656 sg.
+  expect(screen.getByLabelText("LOT/FIT mud weight")).toHaveDisplayValue("1.66");
+});

@@ -11,7 +11,17 @@ export function formatWellSubtitle({ bopType, unitSystem }: WellModel, { units }
   return `${BOP_TYPE_LABELS[bopType]} · ${UNIT_SYSTEM_LABELS[unitSystem]} units${suffix}`;
 }
 
+const MAXIMUM_SUBTITLE_NAME_LENGTH = 28;
+
+/** Shortens a long name, so that the text after it stays visible in a header. */
+export function truncateWellName(wellName: string): string {
+  const characters = [...wellName];
+  return characters.length > MAXIMUM_SUBTITLE_NAME_LENGTH
+    ? `${characters.slice(0, MAXIMUM_SUBTITLE_NAME_LENGTH - 1).join("")}…`
+    : wellName;
+}
+
 /** Returns "Redbank 14 · Kick at 03:12". */
 export function formatKickSubtitle(wellName: string, kickTime: string): string {
-  return `${wellName} · Kick at ${formatClockTime(kickTime)}`;
+  return `${truncateWellName(wellName)} · Kick at ${formatClockTime(kickTime)}`;
 }

@@ -20,7 +20,10 @@ export function isLargerDiameter(diameter: number, referenceDiameter: number): b
  * component must also reach bit depth.
  */
 function listRestrictions(well: WellModel, holeProfile: readonly HoleSpan[]): ClearanceError[][] {
+  const narrowestDiameter = Math.min(...well.holeSections.map(({ innerDiameter }) => innerDiameter));
   return createStringProfile(well).map(({ component, bottomMd: componentBottomMd }, index) => {
+    if (isLargerDiameter(narrowestDiameter, component.outerDiameter)) return [];
+
     const isLowest = index === well.stringComponents.length - 1;
     const reachedMd = isLowest ? Math.max(componentBottomMd, well.mdBit) : componentBottomMd;
     const errors: ClearanceError[] = [];

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { useContentWidth } from "../layout/content-column";
 import { ListCard } from "./card";
 import { MAXIMUM_FONT_SCALE, Text } from "./text";
 
@@ -31,6 +32,11 @@ interface DataTableProps {
 const ROW_CLASSES = "flex-row items-center gap-1 px-4 py-1.5";
 const NUMERIC_COLUMN_CLASSES = "flex-1 text-right";
 
+/** Narrower columns use smaller text, so that two numbers never read as one. */
+const MINIMUM_COLUMN_WIDTH = 84;
+const CELL_VARIANTS = { regular: "table", strong: "tableStrong" } as const;
+const COMPACT_CELL_VARIANTS = { regular: "caption", strong: "captionStrong" } as const;
+
 function describeRow(columns: readonly TableColumn[], { cells, description }: TableRow): string {
   const cellTexts = columns.map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "));
   return [cellTexts[0], description, ...cellTexts.slice(1)].filter(Boolean).join(", ");
@@ -38,6 +44,7 @@ function describeRow(columns: readonly TableColumn[], { cells, description }: Ta
 
 interface BodyCellProps extends Pick<TableColumn, "emphasis"> {
   readonly text: string | undefined;
+  readonly isCompact: boolean;
   readonly className?: string;
 }
 
@@ -58,10 +65,11 @@ function HeaderCell({ title, unit, emphasis, className }: TableColumn & { readon
   );
 }
 
-function BodyCell({ text, emphasis, className }: BodyCellProps): ReactElement {
+function BodyCell({ text, emphasis, isCompact, className }: BodyCellProps): ReactElement {
+  const variants = isCompact ? COMPACT_CELL_VARIANTS : CELL_VARIANTS;
   return (
     <Text
-      variant={emphasis === "leading" || emphasis === "strong" ? "tableStrong" : "table"}
+      variant={emphasis === "leading" || emphasis === "strong" ? variants.strong : variants.regular}
       color={emphasis === "muted" ? "muted-foreground" : "foreground"}
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
       className={className}
@@ -71,10 +79,10 @@ function BodyCell({ text, emphasis, className }: BodyCellProps): ReactElement {
   );
 }
 
-function FirstCell({ text, description, hasWarning, className }: FirstCellProps): ReactElement {
+function FirstCell({ text, description, hasWarning, isCompact, className }: FirstCellProps): ReactElement {
   return (
     <View className={className}>
-      <BodyCell text={text} emphasis="strong" />
+      <BodyCell text={text} isCompact={isCompact} emphasis="strong" />
       {description !== undefined && (
         <Text
           variant={hasWarning ? "captionStrong" : "caption"}
@@ -90,6 +98,8 @@ function FirstCell({ text, description, hasWarning, className }: FirstCellProps)
 
 /** The first column is left-aligned, and the others are right-aligned. Screen readers read a row as one item. */
 export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }: DataTableProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useContentWidth() / columns.length < MINIMUM_COLUMN_WIDTH * fontScale;
   const firstColumnClass = hasWideFirstColumn ? "flex-[1.5]" : "flex-1";
 
   function renderCells({ cells, description, hasWarning }: TableRow): ReactElement[] {
@@ -98,19 +108,26 @@ export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }:
         <FirstCell
           key={title}
           text={cells[0]}
+          isCompact={isCompact}
           description={description}
           hasWarning={hasWarning}
           className={firstColumnClass}
         />
       ) : (
-        <BodyCell key={title} text={cells[index]} emphasis={emphasis} className={NUMERIC_COLUMN_CLASSES} />
+        <BodyCell
+          key={title}
+          text={cells[index]}
+          isCompact={isCompact}
+          emphasis={emphasis}
+          className={NUMERIC_COLUMN_CLASSES}
+        />
       ),
     );
   }
 
   return (
     <ListCard>
-      <View aria-hidden className={`${ROW_CLASSES} min-h-12`}>
+      <View aria-hidden className="flex-row items-end gap-1 px-4 pt-3 pb-1.5">
         {columns.map(({ title, unit, emphasis }, index) => (
           <HeaderCell
             key={title}

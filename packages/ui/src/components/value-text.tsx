@@ -11,12 +11,18 @@ interface ValueTextProps {
   readonly color?: TextColor;
 }
 
+/** The characters that fit a half-width tile at the `figure` size. */
+const FIGURE_MAXIMUM_LENGTH = 6;
+
 /** A number, followed by its smaller and muted unit. Where space is short the unit wraps, never the number. */
 export function ValueText({ value, unit, variant = "value", color }: ValueTextProps): ReactElement {
   const hasLargeUnit = variant === "displayFigure" || variant === "leadFigure";
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-1">
-      <Text variant={variant} color={color}>
+      <Text
+        variant={variant === "figure" && value.length > FIGURE_MAXIMUM_LENGTH ? "smallFigure" : variant}
+        color={color}
+      >
         {value}
       </Text>
       {unit !== "" && <Caption variant={hasLargeUnit ? "largeUnit" : "caption"}>{unit}</Caption>}

@@ -1,5 +1,5 @@
 import { joinValueAndUnit } from "@standpipe/engine";
-import { Button, Sheet, Text, ValueText } from "@standpipe/ui";
+import { Button, Caption, Sheet, Text, ValueText } from "@standpipe/ui";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { Figure } from "../../presentation/figures/figure";
@@ -20,6 +20,9 @@ function FormulaDetails({ figure, hasTitle = false }: FormulaDetailsProps): Reac
         <Text role="heading" variant="rowTitle" className="pb-2">
           {figure.label}
         </Text>
+      )}
+      {explanation.resultRows.length > 1 && (
+        <Caption className="pb-2">Calculated in {figure.unitSystem} units, then converted.</Caption>
       )}
       <View className="gap-1 rounded-xl bg-input p-3">
         <Text color="muted-foreground">{explanation.symbolicText}</Text>

@@ -12,6 +12,8 @@ interface BaseFieldDefinition {
 export interface QuantityFieldDefinition extends BaseFieldDefinition {
   readonly kind: "quantity";
   readonly range: InputRange;
+  /** For a limit, whose converted prefill must not read higher than its value. */
+  readonly prefillRounding?: "down";
 }
 
 interface TextFieldDefinition extends BaseFieldDefinition {

@@ -45,7 +45,9 @@ export function createPrefills(
     const isQuantity = field.kind === "quantity" && typeof value === "number";
     prefills[name] = {
       value,
-      text: isQuantity ? formatQuantity(value, field.range.quantity, "entered").value : String(value ?? ""),
+      text: isQuantity
+        ? formatQuantity(value, field.range.quantity, field.prefillRounding ?? "entered").value
+        : String(value ?? ""),
     };
   }
   return prefills;

@@ -18,7 +18,7 @@ export const PRE_KICK_FIELDS = {
   scrPressure: { kind: "quantity", label: "Slow rate pressure", range: INPUT_RANGES.pumpPressure },
   scrSpm: { kind: "quantity", label: "Slow rate", range: INPUT_RANGES.pumpRate },
   chokeLineFriction: { kind: "quantity", label: "Choke line friction", range: INPUT_RANGES.pressure },
-  lotEmw: { kind: "quantity", label: "LOT/FIT mud weight", range: INPUT_RANGES.mudWeight },
+  lotEmw: { kind: "quantity", label: "LOT/FIT mud weight", range: INPUT_RANGES.mudWeight, prefillRounding: "down" },
   chokeLineId: { kind: "quantity", label: "Choke line ID", range: INPUT_RANGES.chokeLineDiameter },
   chokeLineLength: { kind: "quantity", label: "Choke line length", range: INPUT_RANGES.length },
   surfaceLineVolume: { kind: "quantity", label: "Surface line volume", range: INPUT_RANGES.surfaceLineVolume },

@@ -9,6 +9,7 @@ import { ReplacedSheetNotice } from "../../components/replaced-sheet-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { describeMissingKillInputs } from "../../presentation/kill-sheet/missing-kill-inputs";
 import { KILL_METHOD_LABELS } from "../../presentation/labels";
+import { truncateWellName } from "../../presentation/well-subtitle";
 import { ForecastLink } from "../forecast";
 import { LivePanel } from "./components/live-panel";
 import { LogCharts, LogList } from "./components/log-sections";
@@ -27,27 +28,29 @@ interface PlannedKillScreenProps {
 }
 
 function PlannedKillScreen({ plan, methodSelection }: PlannedKillScreenProps): ReactElement {
-  const { well, sheet, log } = useRouteKillSheet();
+  const { well, sheet, log, replacementId } = useRouteKillSheet();
   const monitor = useKillMonitor(plan);
   const { confirmKillEnd } = useMonitorActions(monitor);
-  const hasEnded = hasKillEnded(monitor.log.events);
-  useScreenAwake(!hasEnded);
+  // A replaced sheet shows its record, but no pressure to pump to.
+  const isReplaced = replacementId !== undefined;
+  const isActive = !isReplaced && !hasKillEnded(monitor.log.events);
+  useScreenAwake(isActive);
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={TITLE}
-          subtitle={`${well.name} · ${KILL_METHOD_LABELS[plan.method]}`}
-          action={log && !hasEnded ? { label: "End", onPress: confirmKillEnd } : undefined}
+          subtitle={`${truncateWellName(well.name)} · ${KILL_METHOD_LABELS[plan.method]}`}
+          action={log && isActive ? { label: "End", onPress: confirmKillEnd } : undefined}
         />
       }
-      footer={<MonitorFooter monitor={monitor} />}
+      footer={isReplaced ? <CrossCheckNotice /> : <MonitorFooter monitor={monitor} />}
     >
       <OutdatedSheetNotice />
       <ReplacedSheetNotice />
-      <MethodControl {...methodSelection} />
-      <LivePanel monitor={monitor} />
+      {!isReplaced && <MethodControl {...methodSelection} />}
+      {!isReplaced && <LivePanel monitor={monitor} />}
       <LogCharts monitor={monitor} />
       <LogList monitor={monitor} />
       <ListCard>

@@ -1,4 +1,4 @@
-import { joinValueAndUnit, type DisplaySettings, type KillMethod } from "@standpipe/engine";
+import { type DisplaySettings, type KillMethod } from "@standpipe/engine";
 import type { Figure } from "../figures/figure";
 import { formatFigure } from "../figures/figure-explanation";
 import type { SheetData } from "./sheet-data";
@@ -21,6 +21,8 @@ export type KillStepName =
   | "holdFcp"
   | "flowCheck"
   | "displaceRiser";
+
+const NO_BREAK_SPACE = "\u00A0";
 
 const METHOD_STEP_NAMES: Readonly<Record<KillMethod, readonly KillStepName[]>> = {
   waitAndWeight: [
@@ -58,7 +60,7 @@ export function describeKillSteps(
   function formatParenthesizedValue(figure: Figure): string {
     const formatted = formatFigure(figure, display);
     if (!formatted) return "";
-    return ` (${joinValueAndUnit(figure.quantity === "strokes" ? { ...formatted, unit: "strokes" } : formatted)})`;
+    return ` (${formatted.value}${NO_BREAK_SPACE}${figure.quantity === "strokes" ? "strokes" : formatted.unit})`;
   }
 
   const icp = `ICP${formatParenthesizedValue(pressures.icp)}`;

@@ -91,7 +91,7 @@ export const TRIPPING_CALCULATOR = defineCalculator({
         ["standLength", "standCount"],
         ["metalDisplacement", "pipeCapacity"],
       ],
-      note: "A well fills in its top pipe without tool joints. For a trip sheet, enter the displacement from the pipe’s data.",
+      note: "Values from a well are for its top pipe, without tool joints. For a trip sheet, enter the displacement from the pipe’s data.",
     },
     { title: "Casing or riser at surface", rows: [["casingCapacity", "mudWeight"]] },
   ],

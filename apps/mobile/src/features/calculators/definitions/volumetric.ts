@@ -49,7 +49,7 @@ export const VOLUMETRIC_CALCULATOR = defineCalculator({
     {
       title: "Annulus around the gas",
       rows: [["mudWeight"], ["holeDiameter", "pipeDiameter"]],
-      note: "A well fills in its narrowest annulus around drill pipe. With no pipe there, enter an OD of 0.",
+      note: "Values from a well are for its narrowest annulus around drill pipe. With no pipe there, enter an OD of 0.",
     },
     { title: "Shoe", rows: [["lotEmw", "shoeTvd"]] },
   ],

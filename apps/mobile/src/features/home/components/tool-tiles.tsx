@@ -21,13 +21,13 @@ const TOOLS: readonly Tool[] = [
 export function ToolTiles(): ReactElement {
   return (
     <Section title="Tools">
-      <WrappingRow minimumItemWidth={158}>
+      <WrappingRow minimumItemWidth={160}>
         {TOOLS.map(({ label, icon, href }) => (
           <Pressable
             key={label}
             role="button"
             aria-label={label}
-            className="min-h-16 grow flex-row items-center gap-2 rounded-card bg-card py-3 pr-1 pl-3 active:opacity-70"
+            className="min-h-16 grow flex-row items-center gap-2 rounded-card bg-card py-3 pr-2 pl-3 active:opacity-70"
             onPress={() => router.navigate(href)}
           >
             <IconBadge name={icon} />

@@ -40,7 +40,7 @@ export function WellList({ wells }: WellListProps): ReactElement {
       {recentWell && (
         <View className="overflow-hidden rounded-card bg-card">
           <WellListItem key={recentWell.id} well={recentWell} currentTimestamp={currentTimestamp} />
-          <View className="px-3 pt-0.5 pb-3">
+          <View className="px-3 pt-1 pb-3">
             <KickButton wellId={recentWell.id} />
           </View>
         </View>

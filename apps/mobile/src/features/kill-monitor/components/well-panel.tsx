@@ -41,6 +41,7 @@ export function WellPanel({ elapsedMinutes, ...props }: WellPanelProps): ReactEl
   const { monitor, counter, progress } = props;
   const { plan, log, sheet, forecastSamples } = monitor;
   const fluids = locateKillFluids(plan, counter, forecastSamples);
+  const riserText = sheet.snapshot.bopType === "subsea" ? ", with the riser" : "";
   const hasPumpingLeft = progress.remainingMinutes > 0 && !hasKillEnded(log.events);
 
   return (
@@ -54,7 +55,7 @@ export function WellPanel({ elapsedMinutes, ...props }: WellPanelProps): ReactEl
       <ValueTile
         label="Elapsed"
         quantity={{ value: formatTimer(elapsedMinutes), unit: "" }}
-        note={hasPumpingLeft ? `${formatDuration(progress.remainingMinutes)} to go` : undefined}
+        note={hasPumpingLeft ? `${formatDuration(progress.remainingMinutes)} to go${riserText}` : undefined}
       />
     </KillFluidPanel>
   );

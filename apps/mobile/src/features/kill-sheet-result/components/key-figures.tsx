@@ -1,4 +1,4 @@
-import type { QuantityFormatter } from "@standpipe/engine";
+import { SYSTEM_UNITS, type QuantityFormatter } from "@standpipe/engine";
 import { Notice } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { FigureTile } from "../../../components/figures/figure-tile";
@@ -11,11 +11,14 @@ import { MaaspCard } from "./maasp-card";
 import type { SheetViewProps } from "./sheet-view-props";
 
 function describeWeightUp(
-  { well: { mudWeight }, results: { kmw = mudWeight } }: SheetData,
-  { formatText }: QuantityFormatter,
+  { well: { mudWeight, unitSystem }, results: { kmw = mudWeight } }: SheetData,
+  { formatText, getUnitSymbol }: QuantityFormatter,
 ): string {
   if (kmw === mudWeight) return "No weight-up needed";
-  return `Up ${formatText(kmw - mudWeight, "density", "up")} from ${formatText(mudWeight, "density", "entered")}`;
+  const origin = `from ${formatText(mudWeight, "density", "entered")}`;
+  // After a conversion, the three rounded densities would not always add up.
+  const isConverted = getUnitSymbol("density") !== SYSTEM_UNITS[unitSystem].density.symbol;
+  return isConverted ? `Up ${origin}` : `Up ${formatText(kmw - mudWeight, "density", "up")} ${origin}`;
 }
 
 export function KeyFigures({ data, figures }: SheetViewProps): ReactElement {

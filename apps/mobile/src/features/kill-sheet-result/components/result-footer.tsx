@@ -21,7 +21,8 @@ interface ResultFooterProps {
 
 export function ResultFooter({ method }: ResultFooterProps): ReactElement {
   const routeSheet = useRouteKillSheet();
-  const { sheet, log } = routeSheet;
+  const { sheet, log, replacementId } = routeSheet;
+  const isRecordOnly = replacementId !== undefined || (log !== undefined && hasKillEnded(log.events));
   const { saveSheet } = useKillSheetActions();
   const { icon: saveIcon, ...saveButton } = SAVE_BUTTONS[routeSheet.saveStatus];
   const hasIcons = useHasFooterIcons();
@@ -44,7 +45,7 @@ export function ResultFooter({ method }: ResultFooterProps): ReactElement {
           }
         />
         <Button
-          label={log && hasKillEnded(log.events) ? "Kill log" : "Track kill"}
+          label={isRecordOnly ? "Kill log" : "Track kill"}
           className="grow"
           onPress={() => router.navigate(`/kill-sheets/${sheet.id}/monitor?method=${method}`)}
         />
