@@ -2,6 +2,7 @@ import { createKillPlan, hasKillEnded, type KillPlan } from "@standpipe/engine";
 import { ListCard, ListRow, Screen } from "@standpipe/ui";
 import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
+import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { IncompleteSheetState } from "../../components/incomplete-sheet-state";
 import { useRouteKillSheet } from "../../components/kill-sheet-scope";
 import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";

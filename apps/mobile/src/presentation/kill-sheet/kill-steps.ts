@@ -96,7 +96,7 @@ export function describeKillSteps(
       detail: `Hold ${icp} on original mud for at least bit to surface${formatParenthesizedValue(segments.bitToSurface.strokes)}, until the influx is out.`,
     },
     checkShutIn: {
-      title: "Shut in and compare",
+      title: "Once the influx is out",
       detail: `${stopPump} Go on only when SICP equals SIDPP${formatParenthesizedValue(inputs.sidpp)}.`,
     },
     holdCasingPressure: {
@@ -107,7 +107,7 @@ export function describeKillSteps(
       title: "Kill mud to surface",
       detail: `Hold ${fcp} until kill mud returns, after the full circulation${formatParenthesizedValue(segments.total.strokes)}.`,
     },
-    flowCheck: { title: "Shut in and flow check", detail: `${stopPump} Both pressures must be zero. Then flow check.` },
+    flowCheck: { title: "Once kill mud returns", detail: `${stopPump} Both pressures must be zero. Then flow check.` },
     displaceRiser: {
       title: "Clear the stack and the riser",
       detail: `Clear gas from the stack, and displace the riser to kill mud${formatParenthesizedValue(segments.riser.strokes)}, before the BOP is opened.`,

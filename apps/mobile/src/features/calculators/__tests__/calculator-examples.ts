@@ -101,7 +101,7 @@ export const CALCULATOR_EXAMPLES = {
     id: "leak-off",
     values: { task: "result", testPressure: 1140, testMudWeight: 9.2, shoeTvd: 4000 },
     // 9.2 + 1140 / 208 = 14.68; 14.6 * 208 = 3036.8
-    expected: { "Equivalent mud weight": "14.6 ppg", "Pressure at the shoe": "3036 psi" },
+    expected: { "Equivalent mud weight": "14.6 ppg", "Leak-off pressure": "3036 psi" },
   },
   "FIT pressure": {
     id: "leak-off",

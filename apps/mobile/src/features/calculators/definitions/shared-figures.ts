@@ -39,7 +39,7 @@ export function calculateGradientFigure(label: string, density: Figure): Figure 
 /** Returns the pressure and the gradient that the shoe withstands. As limits, both round down. */
 export function listShoeStrengthFigures(lotEmw: Figure, shoeTvd: Figure): Figure[] {
   return [
-    { ...calculateHydrostaticFigure("Pressure at the shoe", lotEmw, shoeTvd), rounding: "down" },
+    { ...calculateHydrostaticFigure("Leak-off pressure", lotEmw, shoeTvd), rounding: "down" },
     { ...calculateGradientFigure("Gradient to the shoe", lotEmw), rounding: "down" },
   ];
 }

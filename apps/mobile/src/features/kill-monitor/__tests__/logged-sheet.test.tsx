@@ -59,6 +59,12 @@ describe("a sheet that is edited during a kill", () => {
     expect(getFigureText("ICP")).toBe("1200 psi");
   });
 
+  test("can no longer be pumped to", async () => {
+    await restartApp(await replaceSheet(), MONITOR_URL);
+
+    expect(screen.queryByRole("button", { name: /^(Pumps o|Set strokes)/ })).toBeNull();
+  });
+
   test("is marked as replaced in the list", async () => {
     await restartApp(await replaceSheet(), "/wells/vertical/kill-sheets");
 
