@@ -32,3 +32,4 @@ export * from "./theme/fonts";
 export * from "./theme/theme-colors";
 export * from "./ui-provider";
 export * from "./use-required-context";
+export * from "./layout/slot";

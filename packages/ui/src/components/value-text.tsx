@@ -1,3 +1,4 @@
+import { Slot, SlotProvider } from "../layout/slot";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Caption, Text, type TextColor } from "./text";
@@ -17,15 +18,16 @@ const FIGURE_MAXIMUM_LENGTH = 6;
 /** A number, followed by its smaller and muted unit. Where space is short the unit wraps, never the number. */
 export function ValueText({ value, unit, variant = "value", color }: ValueTextProps): ReactElement {
   const hasLargeUnit = variant === "displayFigure" || variant === "leadFigure";
+  const textVariant = variant === "figure" && value.length > FIGURE_MAXIMUM_LENGTH ? "smallFigure" : variant;
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-1">
-      <Text
-        variant={variant === "figure" && value.length > FIGURE_MAXIMUM_LENGTH ? "smallFigure" : variant}
-        color={color}
-      >
-        {value}
-      </Text>
-      {unit !== "" && <Caption variant={hasLargeUnit ? "largeUnit" : "caption"}>{unit}</Caption>}
-    </View>
+    <SlotProvider content={value}>
+      <View className="flex-row flex-wrap items-baseline">
+        {/* Padding, not a gap: with a gap, a rounding error in Yoga can wrap a row that fits. */}
+        <Text variant={textVariant} color={color} className={unit === "" ? "" : "pr-1"}>
+          <Slot />
+        </Text>
+        {unit !== "" && <Caption variant={hasLargeUnit ? "largeUnit" : "caption"}>{unit}</Caption>}
+      </View>
+    </SlotProvider>
   );
 }

@@ -11,6 +11,8 @@ export interface FigureProps {
   readonly figure: Figure;
   /** Shown smaller beside `figure`, such as the time that goes with a stroke count. */
   readonly secondaryFigure?: Figure;
+  /** Qualifies the value: "Pits not included". */
+  readonly note?: string;
 }
 
 interface FigurePressableProps extends FigureProps {
@@ -37,6 +39,7 @@ export function PressableFigureValue({ isSecondary = false, variant, color }: Pr
 export function FigurePressable({
   figure,
   secondaryFigure,
+  note,
   className,
   children,
 }: PropsWithChildren<FigurePressableProps>): ReactElement {
@@ -50,6 +53,7 @@ export function FigurePressable({
       <Pressable
         role="button"
         aria-label={`${figure.label}, ${formatFigureText(figure, display)}${secondaryText}`}
+        accessibilityValue={{ text: note }}
         accessibilityHint={isExplained ? "Shows the formula" : undefined}
         disabled={!isExplained}
         className={`${isExplained ? "active:opacity-70" : ""} ${className}`}

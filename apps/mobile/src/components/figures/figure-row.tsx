@@ -5,7 +5,6 @@ import { FigurePressable, PressableFigureValue, type FigureProps } from "./figur
 
 interface FigureRowProps extends FigureProps {
   readonly variant?: "smallFigure" | "value";
-  readonly note?: string;
 }
 
 /** A figure as a row of a ListCard. */
@@ -13,17 +12,22 @@ export function FigureRow({ figure, secondaryFigure, variant = "value", note }: 
   const hasValue = figure.value !== undefined;
   const hasSecondaryValue = secondaryFigure?.value !== undefined;
   return (
-    <FigurePressable figure={figure} secondaryFigure={secondaryFigure} className="min-h-12 justify-center px-4 py-2">
+    <FigurePressable
+      figure={figure}
+      secondaryFigure={secondaryFigure}
+      note={hasValue ? note : undefined}
+      className="min-h-12 justify-center px-4 py-2"
+    >
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <RowTitleColumn>
           <Text variant="rowTitle">{figure.label}</Text>
           {hasValue ? note !== undefined && <Caption>{note}</Caption> : <PressableFigureValue />}
         </RowTitleColumn>
         {hasValue && (
-          <View className="max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
+          <View className="max-w-full flex-row flex-wrap items-baseline justify-end">
             <PressableFigureValue variant={variant} />
             {hasSecondaryValue && (
-              <View className="min-w-18 items-end">
+              <View className="min-w-21 items-end pl-3">
                 <PressableFigureValue isSecondary />
               </View>
             )}

@@ -9,8 +9,11 @@ interface FigureTileProps extends FigureProps {
   readonly variant?: "leadFigure" | "figure" | "smallFigure";
   /** Replaces the figure's label where space is short. */
   readonly shortLabel?: string;
-  readonly note?: string;
+  /** Emphasises the value and the note, for a figure that passes a limit. */
+  readonly hasWarning?: boolean;
 }
+
+const WARNING_NOTE_STYLE = { variant: "captionStrong", color: "destructive" } as const;
 
 /** A figure on its own card. Put several in a FigureTileRow. */
 export function FigureTile({
@@ -19,14 +22,17 @@ export function FigureTile({
   variant = "figure",
   shortLabel,
   note,
+  hasWarning = false,
 }: FigureTileProps): ReactElement {
   const isLead = variant === "leadFigure";
   const isExplained = hasExplanation(figure);
   const label = shortLabel ?? figure.label;
+  const color = isLead ? "primary" : "foreground";
   return (
     <FigurePressable
       figure={figure}
       secondaryFigure={secondaryFigure}
+      note={note}
       className={`grow rounded-card bg-card py-3 ${variant === "smallFigure" ? "px-3" : "px-4"}`}
     >
       {isLead ? (
@@ -39,8 +45,8 @@ export function FigureTile({
       ) : (
         <Caption>{label}</Caption>
       )}
-      <PressableFigureValue variant={variant} color={isLead ? "primary" : "foreground"} />
-      {note !== undefined && <Caption>{note}</Caption>}
+      <PressableFigureValue variant={variant} color={hasWarning ? "destructive" : color} />
+      {note !== undefined && <Caption {...(hasWarning && WARNING_NOTE_STYLE)}>{note}</Caption>}
     </FigurePressable>
   );
 }
