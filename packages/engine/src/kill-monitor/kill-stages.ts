@@ -48,6 +48,11 @@ interface KillStageInput extends KillCirculation {
   readonly checkpointFractions: readonly number[];
 }
 
+/** With the influx out, the shut-in casing pressure equals `sidpp`. Start-up lowers it by `chokeLineFriction`. */
+export function calculateSecondCirculationCasingPressure(sidpp: number, chokeLineFriction: number): number {
+  return Math.max(sidpp - chokeLineFriction, 0);
+}
+
 function countStrokes({ outputPerStroke }: KillStageInput, volume: number): number {
   return roundToStep(calculateStrokes({ volume, outputPerStroke }), 1, "nearest");
 }
@@ -111,8 +116,11 @@ function createKillCirculationStage(input: KillStageInput): KillStage {
   const { method, flowPath, icp, fcp, sidpp, chokeLineFriction } = input;
   const bitStrokes = countStrokes(input, flowPath.string.volume);
   const totalStrokes = countStrokes(input, flowPath.string.volume + flowPath.returns.volume);
-  // With the influx out, the shut-in casing pressure equals SIDPP.
-  const casingStep = createHoldStep("holdCasingPressure", 0, Math.max(sidpp - chokeLineFriction, 0));
+  const casingStep = createHoldStep(
+    "holdCasingPressure",
+    0,
+    calculateSecondCirculationCasingPressure(sidpp, chokeLineFriction),
+  );
   const [firstStep = createHoldStep("followSchedule", 0, icp), ...laterSteps] =
     method === "drillers" ? [casingStep] : listScheduleSteps(input);
   return {

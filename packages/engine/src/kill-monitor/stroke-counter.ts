@@ -35,7 +35,13 @@ export type KillAction =
   | { readonly kind: "pumpsOn" | "pumpsOff" | "ended" | "resumed" }
   | { readonly kind: "strokesSet" | "stageStarted"; readonly position: KillPosition };
 
-const PUMPING_EVENT_KINDS: readonly KillEventKind[] = ["pumpsOn", "pumpsOff", "strokesSet", "stageStarted"];
+const PUMPING_EVENT_KINDS: readonly KillEventKind[] = [
+  "pumpsOn",
+  "pumpsOff",
+  "strokesSet",
+  "stageStarted",
+  "carriedOver",
+];
 
 /** A clock that was set backwards gives 0. */
 function calculateMinutesBetween(startTimestamp: number, endTimestamp: number): number {
@@ -83,9 +89,16 @@ export function hasPumpingBegun(events: readonly KillEvent[]): boolean {
   return events.some(({ kind }) => PUMPING_EVENT_KINDS.includes(kind));
 }
 
+/** The last event decides, because Set strokes can correct the stage and the count of earlier ones. */
+export function hasPumpedKillMud(events: readonly KillEvent[]): boolean {
+  const lastEvent = events.at(-1);
+  if (!lastEvent || lastEvent.stageName === "firstCirculation") return false;
+  return lastEvent.stageName === "riser" || lastEvent.isPumping || lastEvent.strokes > 0;
+}
+
 /**
  * Returns the events with which a replacement sheet's log starts: the last state of the replaced sheet's counter,
- * which the rig's counter must confirm, or none if nothing was pumped. Another method starts in its first stage.
+ * which the rig's counter must confirm. The count of an ended kill or of another method does not apply to `plan`.
  */
 export function listCarriedOverEvents(
   plan: KillPlan,
@@ -93,15 +106,18 @@ export function listCarriedOverEvents(
   previousEvents: readonly KillEvent[],
 ): KillEvent[] {
   const lastEvent = previousEvents.at(-1);
-  if (!lastEvent || !(hasPumpingBegun(previousEvents) || lastEvent.needsRigCounter)) return [];
+  if (!lastEvent || !isKillUnderway(previousEvents) || plan.method !== previousMethod) return [];
 
-  const sameStageName = plan.stages.find(({ name }) => name === lastEvent.stageName)?.name ?? "killCirculation";
-  const stageName = plan.method === previousMethod ? sameStageName : getFirstStageName(plan);
+  const stageName = plan.stages.find(({ name }) => name === lastEvent.stageName)?.name ?? "killCirculation";
   return [{ ...lastEvent, kind: "carriedOver", stageName, needsRigCounter: true }];
 }
 
 export function hasKillEnded(events: readonly KillEvent[]): boolean {
   return events.at(-1)?.kind === "ended";
+}
+
+export function isKillUnderway(events: readonly KillEvent[]): boolean {
+  return hasPumpingBegun(events) && !hasKillEnded(events);
 }
 
 /** Returns the time since the first event, with pauses. Time stands still while the kill is ended. */

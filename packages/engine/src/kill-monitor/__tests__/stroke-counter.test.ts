@@ -1,4 +1,12 @@
-import { advanceMonitorClock, calculateElapsedMinutes, createKillEvent, readStrokeCounter } from "../..";
+import {
+  advanceMonitorClock,
+  calculateElapsedMinutes,
+  createKillEvent,
+  hasPumpedKillMud,
+  isCountExpired,
+  listCarriedOverEvents,
+  readStrokeCounter,
+} from "../..";
 import { createSamplePlan } from "./sample-plan";
 
 /** At 30 SPM. */
@@ -78,6 +86,57 @@ describe("readStrokeCounter", () => {
     const events = createEvents([PUMPS_ON, { minutes: 10, kind: "ended" }]);
 
     expect(readStrokeCounter(PLAN, events, createClock(60))).toMatchObject({ strokes: 300, isPumping: false });
+  });
+});
+
+describe("hasPumpedKillMud", () => {
+  test.each([
+    [{ stageName: "firstCirculation", strokes: 1800, isPumping: true }, false],
+    [{ stageName: "killCirculation", strokes: 0, isPumping: false }, false],
+    [{ stageName: "killCirculation", strokes: 0, isPumping: true }, true],
+    [{ stageName: "surfaceLine", strokes: 50, isPumping: false }, true],
+    [{ stageName: "riser", strokes: 0, isPumping: false }, true],
+  ] as const)("after %j is %s", (event, expected) => {
+    expect(hasPumpedKillMud([{ ...event, kind: "strokesSet", timestamp: 0, needsRigCounter: false }])).toBe(expected);
+  });
+});
+
+describe("listCarriedOverEvents", () => {
+  const PAUSED_KILL = [PUMPS_ON, { minutes: 10, kind: "pumpsOff" }];
+
+  test("carries the last count, which the rig's counter must confirm", () => {
+    expect(listCarriedOverEvents(PLAN, "waitAndWeight", createEvents(PAUSED_KILL))).toMatchObject([
+      { kind: "carriedOver", strokes: 300, needsRigCounter: true },
+    ]);
+  });
+
+  test("carries an unconfirmed count on to a further sheet", () => {
+    const events = listCarriedOverEvents(PLAN, "waitAndWeight", createEvents(PAUSED_KILL));
+
+    expect(listCarriedOverEvents(PLAN, "waitAndWeight", events)).toMatchObject([{ strokes: 300 }]);
+  });
+
+  test("carries nothing from another method", () => {
+    const events = createEvents(PAUSED_KILL, createSamplePlan("Redbank 14", "drillers"));
+
+    expect(listCarriedOverEvents(PLAN, "drillers", events)).toEqual([]);
+  });
+
+  test("carries nothing from an ended kill", () => {
+    const events = createEvents([...PAUSED_KILL, { minutes: 11, kind: "ended" }]);
+
+    expect(listCarriedOverEvents(PLAN, "waitAndWeight", events)).toEqual([]);
+  });
+});
+
+describe("isCountExpired", () => {
+  test.each([
+    [0, false],
+    [60_000, false],
+    [60_001, true],
+    [-1, true],
+  ])("at an age of %i ms is %s", (age, expected) => {
+    expect(isCountExpired(0, age)).toBe(expected);
   });
 });
 
