@@ -11,6 +11,8 @@ export interface ChartSeries {
 
 interface ChartMarker extends CurvePoint {
   readonly label: string;
+  /** Follows the label where there is room. */
+  readonly labelSuffix?: string;
   readonly color: ColorToken;
 }
 
@@ -25,6 +27,8 @@ export interface LineChart {
   readonly markers?: readonly ChartMarker[];
   /** Makes y grow downward, for depth. */
   readonly isYInverted?: boolean;
+  /** Multiplies the size of all text. */
+  readonly fontScale?: number;
 }
 
 interface Plot {
@@ -33,61 +37,93 @@ interface Plot {
   readonly left: number;
   readonly right: number;
   readonly bottom: number;
+  readonly fontScale: number;
+}
+
+interface MarkerLabel {
+  readonly text: string;
+  readonly fontSize: number;
+  readonly left: number;
+  readonly right: number;
+  readonly baseline: number;
 }
 
 const AXIS_FONT_SIZE = 12;
 const MARKER_FONT_SIZE = 13;
 /** An upper estimate for the body font, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.54;
-const MARGINS = { top: 36, right: 6, bottom: 24, belowData: 14 } as const;
-const AXIS_TEXT = { kind: "text", fontSize: AXIS_FONT_SIZE, fill: "muted-foreground" } as const;
+const MARGINS = { top: 32, right: 6, bottom: 22, belowData: 8 } as const;
+const MARKER_LABEL_OFFSET = { x: 6, y: 11 } as const;
+const GRIDLINE_CLEARANCE = 3;
 
 function estimateTextWidth(text: string, fontSize: number): number {
   return text.length * fontSize * CHARACTER_WIDTH_RATIO;
 }
 
-function createPlot({ width, height, yUnit, series, isYInverted }: LineChart): Plot {
+function createPlot({ width, height, yUnit, series, isYInverted, fontScale = 1 }: LineChart): Plot {
   const points = series.flatMap((entry) => entry.points);
-  const bottom = height - MARGINS.bottom;
+  const top = MARGINS.top * fontScale;
+  const bottom = height - MARGINS.bottom * fontScale;
   const dataBottom = bottom - MARGINS.belowData;
   const yAxis = createChartAxis({
     values: points.map(({ y }) => y),
-    startPosition: isYInverted ? MARGINS.top : dataBottom,
-    endPosition: isYInverted ? dataBottom : MARGINS.top,
-    minimumTickSpacing: 22,
+    startPosition: isYInverted ? top : dataBottom,
+    endPosition: isYInverted ? dataBottom : top,
+    minimumTickSpacing: 22 * fontScale,
+    isRoundedOutward: true,
   });
-  const left =
-    8 + Math.max(...[yUnit, ...yAxis.ticks].map((label) => estimateTextWidth(String(label), AXIS_FONT_SIZE)));
+  const yLabels = [yUnit, ...yAxis.ticks.map(String)];
+  const left = 8 + Math.max(...yLabels.map((label) => estimateTextWidth(label, AXIS_FONT_SIZE * fontScale)));
   const right = width - MARGINS.right;
   const xAxis = createChartAxis({
     values: points.map(({ x }) => x),
     startPosition: left,
     endPosition: right,
-    minimumTickSpacing: 44,
+    minimumTickSpacing: 44 * fontScale,
   });
-  return { xAxis, yAxis, left, right, bottom };
+  return { xAxis, yAxis, left, right, bottom, fontScale };
 }
 
-function drawAxes({ xUnit, yUnit, height }: LineChart, { xAxis, yAxis, left, right }: Plot): DrawingShape[] {
+/** The label is above the marker: to its right where it fits, and otherwise against the right edge. */
+function layOutMarkerLabel({ x, y, label, labelSuffix = "" }: ChartMarker, plot: Plot): MarkerLabel {
+  const fontSize = MARKER_FONT_SIZE * plot.fontScale;
+  const preferredLeft = plot.xAxis.getPosition(x) + MARKER_LABEL_OFFSET.x;
+  const fullText = label + labelSuffix;
+  const text = preferredLeft + estimateTextWidth(fullText, fontSize) <= plot.right ? fullText : label;
+  const width = estimateTextWidth(text, fontSize);
+  const left = Math.min(preferredLeft, plot.right - width);
+  return { text, fontSize, left, right: left + width, baseline: plot.yAxis.getPosition(y) - MARKER_LABEL_OFFSET.y };
+}
+
+/** The line has a gap for each label in its way. */
+function drawGridline(y: number, labels: readonly MarkerLabel[], plot: Plot): DrawingShape {
+  const gaps = labels
+    .filter(({ baseline, fontSize }) => y > baseline - fontSize && y < baseline + GRIDLINE_CLEARANCE)
+    .sort((first, second) => first.left - second.left)
+    .map(({ left, right }) => `H${left - GRIDLINE_CLEARANCE}M${Math.min(right + GRIDLINE_CLEARANCE, plot.right)} ${y}`);
+  return { kind: "path", d: `M${plot.left} ${y}${gaps.join("")}H${plot.right}`, stroke: "border" };
+}
+
+function drawAxisLabels({ xUnit, yUnit, height }: LineChart, plot: Plot): DrawingShape[] {
+  const { xAxis, yAxis, left, right, fontScale } = plot;
+  const fontSize = AXIS_FONT_SIZE * fontScale;
+  const style = { kind: "text", fontSize, fill: "muted-foreground", textAnchor: "end" } as const;
   const baseline = height - 5;
-  const unitLeft = right - estimateTextWidth(xUnit, AXIS_FONT_SIZE);
+  const unitLeft = right - estimateTextWidth(xUnit, fontSize);
   const visibleXTicks = xAxis.ticks.filter(
-    (tick) => xAxis.getPosition(tick) + estimateTextWidth(String(tick), AXIS_FONT_SIZE) / 2 < unitLeft,
+    (tick) => xAxis.getPosition(tick) + estimateTextWidth(String(tick), fontSize) / 2 < unitLeft,
   );
   return [
-    ...yAxis.ticks.flatMap((tick): DrawingShape[] => [
-      { kind: "path", d: `M${left} ${yAxis.getPosition(tick)}H${right}`, stroke: "border" },
-      { ...AXIS_TEXT, text: String(tick), x: left - 8, y: yAxis.getPosition(tick) + 4, textAnchor: "end" },
-    ]),
+    ...yAxis.ticks.map((tick) => ({ ...style, text: String(tick), x: left - 8, y: yAxis.getPosition(tick) + 4 })),
     ...visibleXTicks.map((tick): DrawingShape => ({
-      ...AXIS_TEXT,
+      ...style,
       text: String(tick),
       x: xAxis.getPosition(tick),
       y: baseline,
       textAnchor: "middle",
     })),
-    { ...AXIS_TEXT, text: yUnit, x: left - 8, y: AXIS_FONT_SIZE, textAnchor: "end" },
-    { ...AXIS_TEXT, text: xUnit, x: right, y: baseline, textAnchor: "end" },
+    { ...style, text: yUnit, x: left - 8, y: fontSize },
+    { ...style, text: xUnit, x: right, y: baseline },
   ];
 }
 
@@ -108,36 +144,28 @@ function drawSeries({ points, color, style }: ChartSeries, { xAxis, yAxis, botto
   }
 }
 
-/** The label is above the marker: to its right where it fits, and otherwise against the right edge. */
-function drawMarker({ x, y, label, color }: ChartMarker, { xAxis, yAxis, right }: Plot): DrawingShape[] {
-  const cx = xAxis.getPosition(x);
-  const cy = yAxis.getPosition(y);
-  const fitsRight = cx + 6 + estimateTextWidth(label, MARKER_FONT_SIZE) <= right;
-  return [
-    { kind: "circle", cx, cy, r: 4.5, fill: "card", stroke: color, strokeWidth: 2.5 },
-    {
-      kind: "text",
-      text: label,
-      x: fitsRight ? cx + 6 : right,
-      y: cy - 11,
-      textAnchor: fitsRight ? "start" : "end",
-      fontSize: MARKER_FONT_SIZE,
-      isBold: true,
-      fill: "foreground",
-    },
-  ];
+function drawMarker({ x, y, color }: ChartMarker, { xAxis, yAxis }: Plot): DrawingShape {
+  const center = { cx: xAxis.getPosition(x), cy: yAxis.getPosition(y) };
+  return { kind: "circle", ...center, r: 4.5, fill: "card", stroke: color, strokeWidth: 2.5 };
+}
+
+function drawMarkerLabel({ text, fontSize, left, baseline }: MarkerLabel): DrawingShape {
+  return { kind: "text", text, x: left, y: baseline, fontSize, isBold: true, fill: "foreground" };
 }
 
 export function drawLineChart(chart: LineChart): DrawingModel {
   const { width, height, series, markers = [] } = chart;
   const plot = createPlot(chart);
+  const labels = markers.map((marker) => layOutMarkerLabel(marker, plot));
   return {
     width,
     height,
     shapes: [
-      ...drawAxes(chart, plot),
+      ...plot.yAxis.ticks.map((tick) => drawGridline(plot.yAxis.getPosition(tick), labels, plot)),
+      ...drawAxisLabels(chart, plot),
       ...series.flatMap((entry) => drawSeries(entry, plot)),
-      ...markers.flatMap((marker) => drawMarker(marker, plot)),
+      ...markers.map((marker) => drawMarker(marker, plot)),
+      ...labels.map(drawMarkerLabel),
     ],
   };
 }

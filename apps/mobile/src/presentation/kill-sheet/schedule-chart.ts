@@ -7,7 +7,7 @@ interface ScheduleChart extends Omit<LineChart, "width" | "height"> {
 }
 
 /** The chart continues past the bit, to this multiple of the strokes to bit, to show that FCP is held. */
-const END_FRACTION = 1.5;
+const END_FRACTION = 1.65;
 
 /** Returns undefined without a slow rate pressure. */
 export function createScheduleChart(
@@ -35,7 +35,12 @@ export function createScheduleChart(
     series: scheduleCorrection ? [straightSeries, leadingSeries] : [leadingSeries],
     markers: [
       { ...convertPoint({ x: 0, y: icp }), color: "primary", label: `ICP ${formatQuantity(icp, "pressure").value}` },
-      { ...convertPoint({ x: 1, y: fcp }), color: "primary", label: `FCP ${formatQuantity(fcp, "pressure").value}` },
+      {
+        ...convertPoint({ x: 1, y: fcp }),
+        color: "primary",
+        label: `FCP ${formatQuantity(fcp, "pressure").value}`,
+        labelSuffix: " at bit",
+      },
     ],
     summary: `Pressure chart. Drill pipe pressure goes from ICP ${formatText(icp, "pressure")} to FCP ${formatText(fcp, "pressure")} at the bit, and is then held.`,
   };
