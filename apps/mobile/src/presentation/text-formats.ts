@@ -1,5 +1,7 @@
 import type { DepthRange, FormattedQuantity, QuantityFormatter, SurveyStation } from "@standpipe/engine";
 
+export const NO_BREAK_SPACE = "\u00A0";
+
 /** Returns "a", "a and b" or "a, b and c". */
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;

@@ -10,7 +10,7 @@ import {
   type SizeKind,
 } from "@standpipe/engine";
 import { HOLE_SECTION_LABELS, STRING_COMPONENT_LABELS } from "../../presentation/labels";
-import { formatDiameters } from "../../presentation/text-formats";
+import { formatDiameters, NO_BREAK_SPACE } from "../../presentation/text-formats";
 
 export const SIZE_KIND_LABELS: Readonly<Record<SizeKind, string>> = {
   casing: HOLE_SECTION_LABELS.casing,
@@ -26,7 +26,6 @@ interface SizeDescription {
   readonly description: string;
 }
 
-const NO_BREAK_SPACE = "\u00A0";
 const FRACTION_DENOMINATORS = [2, 4, 8, 16];
 
 /** Returns "9-5/8". The single characters ⅜ and ⅝ are too alike on a small screen. */

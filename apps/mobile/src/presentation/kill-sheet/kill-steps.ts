@@ -1,6 +1,7 @@
-import { type DisplaySettings, type KillMethod } from "@standpipe/engine";
-import type { Figure } from "../figures/figure";
+import { calculateSecondCirculationCasingPressure, type DisplaySettings, type KillMethod } from "@standpipe/engine";
+import { createFigureFactory, type Figure } from "../figures/figure";
 import { formatFigure } from "../figures/figure-explanation";
+import { NO_BREAK_SPACE } from "../text-formats";
 import type { SheetData } from "./sheet-data";
 import type { SheetFigures } from "./sheet-figures";
 
@@ -12,22 +13,23 @@ export interface KillStep {
 export type KillStepName =
   | "weightUp"
   | "startPump"
+  | "startCirculation"
   | "checkIcp"
   | "fillSurfaceLine"
   | "followSchedule"
   | "circulateInflux"
   | "checkShutIn"
+  | "confirmInfluxOut"
   | "holdCasingPressure"
   | "holdFcp"
   | "flowCheck"
+  | "confirmWellDead"
   | "displaceRiser";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 const METHOD_STEP_NAMES: Readonly<Record<KillMethod, readonly KillStepName[]>> = {
   waitAndWeight: [
     "weightUp",
-    "startPump",
+    "startCirculation",
     "checkIcp",
     "fillSurfaceLine",
     "followSchedule",
@@ -36,12 +38,12 @@ const METHOD_STEP_NAMES: Readonly<Record<KillMethod, readonly KillStepName[]>> =
     "displaceRiser",
   ],
   drillers: [
-    "startPump",
+    "startCirculation",
     "checkIcp",
     "circulateInflux",
     "checkShutIn",
     "weightUp",
-    "startPump",
+    "startCirculation",
     "fillSurfaceLine",
     "holdCasingPressure",
     "holdFcp",
@@ -50,9 +52,28 @@ const METHOD_STEP_NAMES: Readonly<Record<KillMethod, readonly KillStepName[]>> =
   ],
 };
 
-/** Returns the steps of both methods by name. A figure that the sheet lacks is named without a value. */
+export function needsWeightUp({ inputs, pressures }: SheetFigures): boolean {
+  return pressures.kmw.value !== inputs.mudWeight.value;
+}
+
+function createHeldCasingPressureFigure({ well, input: { sidpp, chokeLineFriction } }: SheetData): Figure {
+  const friction = well.bopType === "subsea" ? chokeLineFriction : 0;
+  return createFigureFactory(well.unitSystem).createResult({
+    label: "Casing pressure",
+    quantity: "pressure",
+    value:
+      sidpp === undefined || friction === undefined
+        ? undefined
+        : calculateSecondCirculationCasingPressure(sidpp, friction),
+  });
+}
+
+/**
+ * Returns the steps of both methods by name, with the parts of them that the kill monitor shows alone. A figure that
+ * the sheet lacks is named without a value.
+ */
 export function describeKillSteps(
-  { results }: SheetData,
+  data: SheetData,
   { inputs, pressures, segments, subsea }: SheetFigures,
   display: DisplaySettings,
 ): Readonly<Record<KillStepName, KillStep>> {
@@ -66,48 +87,49 @@ export function describeKillSteps(
   const icp = `ICP${formatParenthesizedValue(pressures.icp)}`;
   const fcp = `FCP${formatParenthesizedValue(pressures.fcp)}`;
   const startControl = subsea
-    ? `letting casing pressure fall by the choke line friction${formatParenthesizedValue(inputs.chokeLineFriction)}`
+    ? `letting casing pressure fall by choke line friction${formatParenthesizedValue(inputs.chokeLineFriction)}`
     : "holding casing pressure constant";
-  const stopPump = `Stop the pump, ${subsea ? "letting casing pressure rise by the choke line friction" : "holding casing pressure constant"}, and shut in.`;
+  const heldCasingPressure = `SIDPP${subsea ? " less choke line friction" : ""}${formatParenthesizedValue(createHeldCasingPressureFigure(data))}`;
+  const influxOutCondition = `Go on only when SICP equals SIDPP${formatParenthesizedValue(inputs.sidpp)}.`;
+  const wellDeadCondition = "Both pressures must be zero. Then flow check.";
+  const startPump = `Bring the pump up to kill rate${formatParenthesizedValue(inputs.scrSpm)}, ${startControl}.`;
+  const stopPump = `Stop the pump, ${subsea ? "letting casing pressure rise by choke line friction" : "holding casing pressure constant"}, and shut in.`;
 
   return {
     weightUp: {
       title: "Weight up",
       detail: `Raise the active mud to kill weight${formatParenthesizedValue(pressures.kmw)}.`,
     },
-    startPump: {
-      title: "Start the pump",
-      detail: `Bring the pump up to kill rate${formatParenthesizedValue(inputs.scrSpm)}, ${startControl}.`,
-    },
+    startPump: { title: "Start the pump", detail: startPump },
+    startCirculation: { title: "Start the pump", detail: `Zero the counter. ${startPump}` },
     checkIcp: {
       title: "Check ICP",
       detail: `At kill rate, compare drill pipe pressure with ${icp}. If they differ, the rig’s procedure decides before you go on.`,
     },
     fillSurfaceLine: {
       title: "Fill the surface line",
-      detail: `Hold ${icp} until kill mud reaches the rig floor${formatParenthesizedValue(segments.surfaceLine.strokes)}, then zero the stroke counter.`,
+      detail: `Hold drill pipe pressure at ${icp} until kill mud reaches the rig floor${formatParenthesizedValue(segments.surfaceLine.strokes)}, then zero the counter.`,
     },
     followSchedule: {
       title: "Kill mud to the bit",
-      detail: `Follow the ${results.scheduleCorrection ? "corrected " : ""}schedule from ${icp} to ${fcp} while kill mud goes to the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}.`,
+      detail: `Follow the ${data.results.scheduleCorrection ? "corrected " : ""}drill pipe schedule from ${icp} to ${fcp} as kill mud goes to the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}.`,
     },
     circulateInflux: {
       title: "First circulation",
-      detail: `Hold ${icp} on original mud for at least bit to surface${formatParenthesizedValue(segments.bitToSurface.strokes)}, until the influx is out.`,
+      detail: `Hold drill pipe pressure at ${icp} on original mud until the influx is out, at least bit to surface${formatParenthesizedValue(segments.bitToSurface.strokes)}.`,
     },
-    checkShutIn: {
-      title: "Once the influx is out",
-      detail: `${stopPump} Go on only when SICP equals SIDPP${formatParenthesizedValue(inputs.sidpp)}.`,
-    },
+    checkShutIn: { title: "Once the influx is out", detail: `${stopPump} ${influxOutCondition}` },
+    confirmInfluxOut: { title: "Shut-in check", detail: influxOutCondition },
     holdCasingPressure: {
       title: "Kill mud to the bit",
-      detail: `Pump kill mud, holding casing pressure constant, until it reaches the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}.`,
+      detail: `Pump kill mud to the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}, holding casing pressure at ${heldCasingPressure}.`,
     },
     holdFcp: {
       title: "Kill mud to surface",
-      detail: `Hold ${fcp} until kill mud returns, after the full circulation${formatParenthesizedValue(segments.total.strokes)}.`,
+      detail: `Hold drill pipe pressure at ${fcp} until kill mud returns, after the full circulation${formatParenthesizedValue(segments.total.strokes)}.`,
     },
-    flowCheck: { title: "Once kill mud returns", detail: `${stopPump} Both pressures must be zero. Then flow check.` },
+    flowCheck: { title: "Once kill mud returns", detail: `${stopPump} ${wellDeadCondition}` },
+    confirmWellDead: { title: "Flow check", detail: wellDeadCondition },
     displaceRiser: {
       title: "Clear the stack and the riser",
       detail: `Clear gas from the stack, and displace the riser to kill mud${formatParenthesizedValue(segments.riser.strokes)}, before the BOP is opened.`,
@@ -123,6 +145,7 @@ export function listKillSteps(
 ): KillStep[] {
   const steps = describeKillSteps(data, figures, display);
   return METHOD_STEP_NAMES[method]
+    .filter((name) => name !== "weightUp" || needsWeightUp(figures))
     .filter((name) => name !== "fillSurfaceLine" || Boolean(data.input.surfaceLineVolume))
     .filter((name) => name !== "displaceRiser" || data.well.bopType === "subsea")
     .map((name) => steps[name]);
