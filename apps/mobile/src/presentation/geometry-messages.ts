@@ -9,7 +9,7 @@ import type {
 } from "@standpipe/engine";
 import type { Message } from "@standpipe/ui";
 import { HOLE_SECTION_LABELS, STRING_COMPONENT_LABELS } from "./labels";
-import { formatDepthPair, uncapitalizeLabel } from "./text-formats";
+import { formatDepthPair, formatList, uncapitalizeLabel } from "./text-formats";
 
 export type WellIssue = GeometryError | GeometryWarning | DepthError | KillSheetError;
 
@@ -19,6 +19,13 @@ const POINT_NAMES: Readonly<Record<TrajectoryPoint["kind"], string>> = {
   shoe: "shoe",
   bit: "bit",
 };
+
+/** Returns "the old bit depth (8400 ft MD · 8000 ft TVD)" for each point, as a list. */
+export function describeOldPoints(points: readonly TrajectoryPoint[], formatter: QuantityFormatter): string {
+  return formatList(
+    points.map((point) => `the old ${POINT_NAMES[point.kind]} depth (${formatDepthPair(point, formatter)})`),
+  );
+}
 
 function describeIncompleteCause(
   { cause, topMd, bottomMd }: IncompleteGeometryError,
@@ -86,6 +93,11 @@ export function describeWellIssue(issue: WellIssue, formatter: QuantityFormatter
       return {
         title: "Shoe depth differs from the casing",
         detail: `The well’s shoe is at ${formatDepth(issue.shoeMd)}, but the deepest casing or liner ends at ${formatDepth(issue.section.bottomMd)}.`,
+      };
+    case "holeWiderThanShoe":
+      return {
+        title: "Check the hole size",
+        detail: `The open hole is ${formatDiameter(issue.holeDiameter)}, but the shoe’s ID is ${formatDiameter(issue.shoeDiameter)}. That is right only if the hole is underreamed.`,
       };
     case "pumpRateOutOfRange":
       return { title: `SPM must be from ${issue.minimum} to ${issue.maximum}` };

@@ -1,7 +1,11 @@
+import { convertQuantity, type UnitSystem } from "../units";
 import type { HoleSection, WellModel } from "../well-model";
 
 /** Depths closer than this, in ft or m, are equal: 180.3 + 2538.3 is not 2718.6 in floating point. */
 const DEPTH_TOLERANCE = 0.01;
+
+/** The length of the old hole that can remain open below a casing shoe. */
+const MAXIMUM_RATHOLE_LENGTH_FT = 100;
 
 export interface DepthRange {
   readonly topMd: number;
@@ -28,6 +32,14 @@ export function findDeepestSection(sections: readonly HoleSection[]): HoleSectio
 /** Returns the deepest casing or liner. */
 export function findShoeSection({ holeSections }: WellModel): HoleSection | undefined {
   return findDeepestSection(holeSections.filter(isCasedSection));
+}
+
+/** Returns whether `openHole` ends more than a rathole's length below `shoeMd`. */
+export function extendsBelowRathole(openHole: DepthRange, shoeMd: number, unitSystem: UnitSystem): boolean {
+  return isDeeper(
+    openHole.bottomMd - shoeMd,
+    convertQuantity(MAXIMUM_RATHOLE_LENGTH_FT, "length", "field", unitSystem),
+  );
 }
 
 export function getHoleDepth({ holeSections }: WellModel): number {

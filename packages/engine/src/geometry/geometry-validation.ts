@@ -2,6 +2,7 @@ import { validateNonNegative, validatePositive, type InvalidValueError } from ".
 import type { HoleSection, StringComponent, WellModel } from "../well-model";
 import { isLargerDiameter, validateClearance, type ClearanceError } from "./clearance";
 import {
+  extendsBelowRathole,
   findShoeSection,
   getBopDepth,
   getHoleDepth,
@@ -32,7 +33,8 @@ export type DepthError =
 
 export type GeometryWarning =
   | { readonly code: "stringLengthMismatch"; readonly stringLength: number; readonly mdBit: number }
-  | { readonly code: "shoeDepthMismatch"; readonly shoeMd: number; readonly section: HoleSection };
+  | { readonly code: "shoeDepthMismatch"; readonly shoeMd: number; readonly section: HoleSection }
+  | { readonly code: "holeWiderThanShoe"; readonly holeDiameter: number; readonly shoeDiameter: number };
 
 export function validatePipeDiameters({
   outerDiameter,
@@ -95,12 +97,25 @@ export function validateWellDepths(well: WellModel): DepthError[] {
   return validateTrajectory(well);
 }
 
+/** Only underreaming gives a hole that is wider than the shoe above it. */
+function listHoleSizeWarnings({ holeSections, unitSystem }: WellModel, shoeSection: HoleSection): GeometryWarning[] {
+  const shoeDiameter = shoeSection.innerDiameter;
+  const widerHole = holeSections.find(
+    (section) =>
+      section.kind === "openHole" &&
+      isLargerDiameter(section.innerDiameter, shoeDiameter) &&
+      extendsBelowRathole(section, shoeSection.bottomMd, unitSystem),
+  );
+  return widerHole ? [{ code: "holeWiderThanShoe", holeDiameter: widerHole.innerDiameter, shoeDiameter }] : [];
+}
+
 export function listGeometryWarnings(well: WellModel): GeometryWarning[] {
   const { mdBit, shoeMd } = well;
   const stringLength = getStringLength(well);
   const section = findShoeSection(well);
   const warnings: GeometryWarning[] = [];
   if (section && !isSameDepth(section.bottomMd, shoeMd)) warnings.push({ code: "shoeDepthMismatch", shoeMd, section });
+  if (section) warnings.push(...listHoleSizeWarnings(well, section));
   if (stringLength > 0 && !isSameDepth(stringLength, mdBit))
     warnings.push({ code: "stringLengthMismatch", stringLength, mdBit });
   return warnings;

@@ -2,6 +2,7 @@ import { interpolateCurve } from "../curve";
 import type { HoleSection, WellModel } from "../well-model";
 import { isLargerDiameter } from "./clearance";
 import {
+  extendsBelowRathole,
   findShoeSection,
   getBopDepth,
   getHoleDepth,
@@ -11,6 +12,7 @@ import {
   isSameDepth,
   type DepthRange,
 } from "./depths";
+import { addSurveyStations, needsSurveyStation } from "./survey-edits";
 import { createTvdCurve } from "./trajectory";
 
 /** Moves the top of `section` to `newMd` if it is at `oldMd` and the section keeps a length. */
@@ -79,25 +81,31 @@ export function fitCasingToShoe<Well extends WellModel>(well: Well): Well | unde
 }
 
 /**
- * Moves the well's shoe, and the open hole's top with it, to the deepest casing or liner's bottom. Returns undefined
- * if that is below the bit.
+ * Moves the well's shoe, and the open hole's top with it, to the deepest casing or liner's bottom. An old shoe on which
+ * the trajectory depends becomes a survey station. Returns undefined if the new shoe would be below the bit.
  */
 export function fitShoeToCasing<Well extends WellModel>(well: Well): Well | undefined {
   const section = findShoeSection(well);
   if (!section || isDeeper(section.bottomMd, well.mdBit)) return undefined;
-  return {
+  const oldShoe = { md: well.shoeMd, tvd: well.shoeTvd };
+  const fittedWell = {
     ...well,
     shoeMd: section.bottomMd,
     shoeTvd: interpolateCurve(createTvdCurve(well), section.bottomMd),
     holeSections: moveOpenHoleTop(well.holeSections, well.shoeMd, section.bottomMd),
   };
+  return needsSurveyStation(fittedWell, oldShoe) ? addSurveyStations(fittedWell, [oldShoe]) : fittedWell;
 }
 
-/** Returns whether a narrower casing or liner reaches the bottom of `openHole`, whose size then ends there. */
+/**
+ * Returns whether the size of `openHole` ends at its bottom: a narrower casing or liner is set there, or the well's
+ * shoe is, and its casing is not entered yet.
+ */
 export function isCasedOff(well: WellModel, openHole: HoleSection): boolean {
   const shoeSection = findShoeSection(well);
-  if (!shoeSection || isDeeper(openHole.bottomMd, shoeSection.bottomMd)) return false;
-  return isLargerDiameter(openHole.innerDiameter, shoeSection.innerDiameter);
+  if (shoeSection && !extendsBelowRathole(openHole, shoeSection.bottomMd, well.unitSystem))
+    return isLargerDiameter(openHole.innerDiameter, shoeSection.innerDiameter);
+  return !extendsBelowRathole(openHole, well.shoeMd, well.unitSystem);
 }
 
 /**
@@ -131,8 +139,11 @@ export function synchronizeRiser<Well extends WellModel>(well: Well): Well {
 
 /** Returns what the well already implies about its next section: casing down to the shoe, then open hole to the bit. */
 export function suggestHoleSection(well: WellModel): Partial<HoleSection> {
+  const shoeSection = findShoeSection(well);
+  if (shoeSection && isDeeper(well.shoeMd, shoeSection.bottomMd))
+    return { kind: "liner", topMd: shoeSection.bottomMd, bottomMd: well.shoeMd };
+
   const topMd = getHoleDepth(well);
-  if (isDeeper(well.shoeMd, topMd))
-    return { kind: findShoeSection(well) ? "liner" : "casing", topMd, bottomMd: well.shoeMd };
+  if (isDeeper(well.shoeMd, topMd)) return { kind: "casing", topMd, bottomMd: well.shoeMd };
   return { kind: "openHole", topMd, bottomMd: isDeeper(well.mdBit, topMd) ? well.mdBit : undefined };
 }

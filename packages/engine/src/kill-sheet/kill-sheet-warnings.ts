@@ -1,6 +1,6 @@
-import { getHoleDepth, isDeeper, listGeometryWarnings } from "../geometry";
+import { getBopDepth, getHoleDepth, isDeeper, listGeometryWarnings, type GeometryWarning } from "../geometry";
 import type { WellModel } from "../well-model";
-import type { KillSheetInput } from "./kill-sheet-input";
+import type { KillSheetInput, PreKickInput } from "./kill-sheet-input";
 import { hasReachedMaasp } from "./pressures";
 
 export type KillSheetWarning =
@@ -13,14 +13,16 @@ export type KillSheetWarning =
   | { readonly code: "surveyMissing" }
   | { readonly code: "geometryIncomplete" }
   | { readonly code: "topPipeFitted"; readonly stringLength: number; readonly mdBit: number }
-  | { readonly code: "shoeDepthMismatch"; readonly shoeMd: number; readonly casingBottomMd: number };
+  | { readonly code: "shoeDepthMismatch"; readonly shoeMd: number; readonly casingBottomMd: number }
+  | { readonly code: "chokeLineTooShort"; readonly chokeLineLength: number; readonly bopDepth: number }
+  | Extract<GeometryWarning, { code: "holeWiderThanShoe" }>;
 
 interface WarningFigures {
   readonly kmw: number;
   readonly maasp?: number;
 }
 
-/** A well whose MD exceeds its TVD by this factor needs survey stations for an accurate schedule. */
+/** Where MD exceeds TVD by this factor, an accurate schedule needs a survey station above that point. */
 const DEVIATED_MD_TO_TVD_RATIO = 1.05;
 
 /** Returns the warnings about the readings, most severe first. */
@@ -46,17 +48,26 @@ export function listPressureWarnings(
 export function listWellWarnings(well: WellModel, hasKillPath: boolean): KillSheetWarning[] {
   const { mdBit, tvdBit, shoeMd, surveyStations } = well;
   const holeDepth = Math.max(getHoleDepth(well), shoeMd);
+  const firstPoint = surveyStations[0] ?? { md: mdBit, tvd: tvdBit };
   const warnings: KillSheetWarning[] = [];
   if (isDeeper(holeDepth, mdBit)) warnings.push({ code: "bitOffBottom", distance: holeDepth - mdBit });
-  if (surveyStations.length === 0 && mdBit > tvdBit * DEVIATED_MD_TO_TVD_RATIO)
-    warnings.push({ code: "surveyMissing" });
+  if (firstPoint.md > firstPoint.tvd * DEVIATED_MD_TO_TVD_RATIO) warnings.push({ code: "surveyMissing" });
   if (!hasKillPath) warnings.push({ code: "geometryIncomplete" });
   for (const warning of listGeometryWarnings(well)) {
     if (warning.code === "shoeDepthMismatch") {
       warnings.push({ code: warning.code, shoeMd, casingBottomMd: warning.section.bottomMd });
+    } else if (warning.code === "holeWiderThanShoe") {
+      warnings.push(warning);
     } else if (hasKillPath) {
       warnings.push({ ...warning, code: "topPipeFitted" });
     }
   }
   return warnings;
+}
+
+export function listChokeLineWarnings(well: WellModel, { chokeLineLength }: PreKickInput): KillSheetWarning[] {
+  const bopDepth = getBopDepth(well);
+  return chokeLineLength !== undefined && isDeeper(bopDepth, chokeLineLength)
+    ? [{ code: "chokeLineTooShort", chokeLineLength, bopDepth }]
+    : [];
 }

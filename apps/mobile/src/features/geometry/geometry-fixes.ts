@@ -38,6 +38,11 @@ function listCoverageFixes(well: Well, gap: IncompleteGeometryError, { formatTex
   return [{ label: `Extend ${HOLE_SECTION_LABELS[section.kind].toLowerCase()} to ${depthText}`, fixedWell }];
 }
 
+function describeShoeFix(well: Well, { shoeMd, shoeTvd, surveyStations }: Well, formatter: QuantityFormatter): string {
+  const label = `Set shoe to ${formatDepthPair({ md: shoeMd, tvd: shoeTvd }, formatter)}`;
+  return surveyStations.length > well.surveyStations.length ? `${label}, and keep the old one in the survey` : label;
+}
+
 function listCandidateFixes(well: Well, issue: WellIssue, formatter: QuantityFormatter): GeometryFix[] {
   switch (issue.code) {
     case "stringLengthMismatch":
@@ -45,10 +50,7 @@ function listCandidateFixes(well: Well, issue: WellIssue, formatter: QuantityFor
     case "shoeDepthMismatch": {
       const sectionName = HOLE_SECTION_LABELS[issue.section.kind].toLowerCase();
       return [
-        ...createFix(
-          fitShoeToCasing(well),
-          ({ shoeMd, shoeTvd }) => `Set shoe to ${formatDepthPair({ md: shoeMd, tvd: shoeTvd }, formatter)}`,
-        ),
+        ...createFix(fitShoeToCasing(well), (fixedWell) => describeShoeFix(well, fixedWell, formatter)),
         ...createFix(
           fitCasingToShoe(well),
           ({ shoeMd }) => `End ${sectionName} at ${formatter.formatText(shoeMd, "length", "entered")}`,

@@ -1,3 +1,4 @@
+import { addSurveyStations, listPassedPoints, type WellModel } from "@standpipe/engine";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useAppForm, useIsFormEdited, type AppForm } from "../../components/form/use-app-form";
@@ -18,8 +19,11 @@ export interface WellFormSource {
   readonly template?: Well;
 }
 
-interface WellFormController {
+export interface WellFormController {
   readonly form: AppForm<typeof WELL_FIELDS>;
+  /** Whether the old bit and shoe depths were wrong, and so must not become survey stations. */
+  readonly isDepthCorrection: boolean;
+  readonly setIsDepthCorrection: (isDepthCorrection: boolean) => void;
   readonly saveWell: () => Promise<void>;
   readonly deleteWell: () => Promise<void>;
 }
@@ -30,6 +34,7 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
   const { saveUpdate } = useRecordUpdates();
   const confirmWellDeletion = useWellDeletion();
   const [newWellId] = useState(generateId);
+  const [isDepthCorrection, setIsDepthCorrection] = useState(false);
 
   const initialWell = storedWell ?? template;
   const base = initialWell ?? createEmptyWellBase({ id: newWellId, unitSystem });
@@ -47,15 +52,20 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
     router.dismissTo("/");
   }
 
+  function keepPassedPoints<EditedWell extends WellModel>(well: EditedWell): EditedWell {
+    return initialWell && !isDepthCorrection ? addSurveyStations(well, listPassedPoints(initialWell, well)) : well;
+  }
+
   async function saveEditedWell(wellId: string, values: WellFormValues): Promise<boolean> {
-    if (!(await saveUpdate(updateWell(wellId, (well) => applyWellForm(well, values))))) return false;
+    if (!(await saveUpdate(updateWell(wellId, (well) => keepPassedPoints(applyWellForm(well, values)))))) return false;
     disableDiscardGuard();
     navigateBack();
     return true;
   }
 
   async function saveNewWell(values: WellFormValues): Promise<boolean> {
-    if (!(await saveUpdate(createWell({ ...applyWellForm(base, values), id: newWellId })))) return false;
+    const well = keepPassedPoints(applyWellForm(base, values));
+    if (!(await saveUpdate(createWell({ ...well, id: newWellId })))) return false;
     returnToHome();
     router.push(`/wells/${newWellId}/geometry`);
     return true;
@@ -63,6 +73,8 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
 
   return {
     form,
+    isDepthCorrection,
+    setIsDepthCorrection,
     saveWell: () =>
       form.submitValues((values) => (storedWell ? saveEditedWell(storedWell.id, values) : saveNewWell(values))),
     deleteWell: async () => {

@@ -7,6 +7,7 @@ import { useFormValue } from "../../components/form/use-app-form";
 import { ScreenHeader } from "../../components/screen-header";
 import { StorageNotice } from "../../components/storage-notice";
 import { useRouteWell } from "../../components/well-scope";
+import { OldDepthsChoice } from "./components/old-depths-choice";
 import { useWellFormController, type WellFormSource } from "./use-well-form-controller";
 import { createWellCopy } from "./well-copy";
 
@@ -15,7 +16,9 @@ interface WellFormScreenProps extends WellFormSource {
 }
 
 function WellFormScreen({ title, storedWell, template }: WellFormScreenProps): ReactElement {
-  const { form, saveWell, deleteWell } = useWellFormController({ storedWell, template });
+  const controller = useWellFormController({ storedWell, template });
+  const { form, saveWell, deleteWell } = controller;
+  const initialWell = storedWell ?? template;
   const isSubsea = useFormValue(form, "bopType") === "subsea";
 
   return (
@@ -39,6 +42,7 @@ function WellFormScreen({ title, storedWell, template }: WellFormScreenProps): R
         <Card>
           <FieldRow form={form} names={["mdBit", "tvdBit"]} />
           <FieldRow form={form} names={["shoeMd", "shoeTvd"]} />
+          {initialWell && <OldDepthsChoice well={initialWell} controller={controller} />}
           {storedWell?.leakOffTest && <Caption>Moving the shoe clears its LOT/FIT.</Caption>}
         </Card>
       </Section>

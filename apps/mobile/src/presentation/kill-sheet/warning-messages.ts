@@ -1,5 +1,6 @@
 import type { CorrectionCause, KillSheetWarning, QuantityFormatter, ScheduleCorrection } from "@standpipe/engine";
 import type { Message, Severity } from "@standpipe/ui";
+import { describeWellIssue } from "../geometry-messages";
 
 const CORRECTION_CAUSE_LABELS: Readonly<Record<CorrectionCause, string>> = {
   holeAngle: "hole angle",
@@ -11,7 +12,8 @@ export function getWarningSeverity({ code }: KillSheetWarning): Severity {
   return code === "sicpAboveMaasp" || code === "kmwAboveLot" ? "error" : "warning";
 }
 
-export function describeKillSheetWarning(warning: KillSheetWarning, { formatText }: QuantityFormatter): Message {
+export function describeKillSheetWarning(warning: KillSheetWarning, formatter: QuantityFormatter): Message {
+  const { formatText } = formatter;
   const formatReading = (pressure: number): string => formatText(pressure, "pressure", "entered");
   const formatDepth = (depth: number): string => formatText(depth, "length", "entered");
 
@@ -46,7 +48,7 @@ export function describeKillSheetWarning(warning: KillSheetWarning, { formatText
     case "surveyMissing":
       return {
         title: "Add kick-off and end of build for an accurate schedule",
-        detail: "This well is deviated, and its Geometry has no survey stations.",
+        detail: "This well is deviated, and its Geometry has no kick-off station.",
       };
     case "geometryIncomplete":
       return {
@@ -64,6 +66,13 @@ export function describeKillSheetWarning(warning: KillSheetWarning, { formatText
         title: "Check the shoe depth",
         detail: `MAASP uses the shoe at ${formatDepth(warning.shoeMd)}, but the deepest casing or liner ends at ${formatDepth(warning.casingBottomMd)}.`,
       };
+    case "chokeLineTooShort":
+      return {
+        title: "Check the choke line length",
+        detail: `It is entered as ${formatDepth(warning.chokeLineLength)}, but the BOP is at ${formatDepth(warning.bopDepth)}, so the strokes to surface are too few.`,
+      };
+    case "holeWiderThanShoe":
+      return describeWellIssue(warning, formatter);
   }
 }
 

@@ -4,6 +4,7 @@ import { assertProperty, unwrapResult } from "../../../test/assertions";
 import { getSampleWell } from "../../../test/sample-wells";
 import { createDecimalArbitrary, wellArbitrary } from "../../../test/well-arbitraries";
 import { createComponent, createSection, createWell } from "../../../test/well-builders";
+import { WELL_SIZE_LIMITS } from "../../well-model";
 
 const [CASING, OPEN_HOLE] = createWell().holeSections;
 
@@ -77,9 +78,66 @@ describe("drilling out of a liner that was set on bottom", () => {
     ]);
   });
 
+  test("does not give the new hole the size of the rathole below the liner", () => {
+    const holeSections = [CASING, { ...liner, bottomMd: 9980 }, { ...OPEN_HOLE, topMd: 9980 }];
+
+    expect(moveBit(createWell({ holeSections }), 10_500).holeSections).toEqual(holeSections);
+  });
+
+  test("does not deepen the old hole below a shoe whose liner is not entered yet", () => {
+    const well = moveBit(createWell({ shoeMd: 10_000, shoeTvd: 10_000 }), 10_500);
+
+    expect(well.holeSections).toEqual([CASING, OPEN_HOLE]);
+  });
+
+  test("deepens an underreamed hole", () => {
+    const well = moveBit(createWell({ holeSections: [CASING, { ...OPEN_HOLE, innerDiameter: 9.875 }] }), 10_500);
+
+    expect(well.holeSections.at(-1)).toMatchObject({ innerDiameter: 9.875, bottomMd: 10_500 });
+  });
+
   test("deepens an open hole whose size passes the liner", () => {
     const well = moveBit(createWell({ holeSections: [CASING, liner, { ...OPEN_HOLE, innerDiameter: 6 }] }), 10_500);
 
     expect(well.holeSections.at(-1)).toMatchObject({ innerDiameter: 6, bottomMd: 10_500 });
+  });
+});
+
+describe("drilling ahead from the end of build", () => {
+  const kickOff = { md: 7000, tvd: 7000 };
+  const landedWell = createWell({ tvdBit: 9000, surveyStations: [kickOff] });
+  const lateralDepth = { mdBit: 13_000, tvdBit: 9000 };
+
+  function listStations(well, depth, cause) {
+    return unwrapResult(updateBitDepth(well, depth, cause)).surveyStations;
+  }
+
+  test("keeps the old bit depth as a survey station", () => {
+    expect(listStations(landedWell, lateralDepth)).toEqual([kickOff, { md: 10_000, tvd: 9000 }]);
+  });
+
+  test("adds no station when the old depth is corrected", () => {
+    expect(listStations(landedWell, lateralDepth, "depthCorrected")).toEqual([kickOff]);
+  });
+
+  // The old bit is halfway from the kick-off to the new one, so the line passes it at (7000 + tvdBit) / 2.
+  test.each([
+    [10_982, 1],
+    [10_978, 2],
+  ])("adds a station only beyond 10 ft from the new line: a TVD of %d ft leaves %d", (tvdBit, expectedCount) => {
+    expect(listStations(landedWell, { mdBit: 13_000, tvdBit })).toHaveLength(expectedCount);
+  });
+
+  test("adds no station from which the new depth cannot be reached", () => {
+    expect(listStations(landedWell, { mdBit: 10_100, tvdBit: 9900 })).toEqual([kickOff]);
+  });
+
+  test("adds no station beyond the size limit", () => {
+    const surveyStations = Array.from({ length: WELL_SIZE_LIMITS.surveyStations }, (_, index) => ({
+      md: 6901 + index,
+      tvd: 6901 + index,
+    }));
+
+    expect(listStations({ ...landedWell, surveyStations }, lateralDepth)).toEqual(surveyStations);
   });
 });

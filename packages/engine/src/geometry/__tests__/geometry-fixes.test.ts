@@ -57,6 +57,12 @@ describe("fitShoeToCasing", () => {
     expect(fitShoeToCasing(well).holeSections[1]).toEqual({ ...OPEN_HOLE, topMd: bottomMd });
   });
 
+  test("keeps a shoe at the end of build as a survey station", () => {
+    const well = createWell({ shoeTvd: 5500, tvdBit: 5500, holeSections: [{ ...CASING, bottomMd: 8000 }] });
+
+    expect(fitShoeToCasing(well).surveyStations).toEqual([{ md: 6000, tvd: 5500 }]);
+  });
+
   test("offers no fix if the casing ends below the bit", () => {
     expect(fitShoeToCasing(createWell({ holeSections: [{ ...CASING, bottomMd: 10_500 }] }))).toBeUndefined();
   });

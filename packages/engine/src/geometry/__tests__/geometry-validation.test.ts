@@ -124,10 +124,25 @@ describe("listGeometryWarnings", () => {
 
   test("warns of a shoe depth that differs from the deepest casing or liner", () => {
     const liner = createSection("liner", 6.184, 5800, 8000);
+    const holeSections = [CASING, liner, { ...OPEN_HOLE, innerDiameter: 6 }];
 
-    expect(listGeometryWarnings(createWell({ holeSections: [CASING, liner, OPEN_HOLE] }))).toEqual([
+    expect(listGeometryWarnings(createWell({ holeSections }))).toEqual([
       { code: "shoeDepthMismatch", shoeMd: 6000, section: liner },
     ]);
+  });
+
+  test("warns of open hole that is wider than the shoe", () => {
+    const openHole = { ...OPEN_HOLE, innerDiameter: 12.25 };
+
+    expect(listGeometryWarnings(createWell({ holeSections: [CASING, openHole] }))).toEqual([
+      { code: "holeWiderThanShoe", holeDiameter: 12.25, shoeDiameter: 8.681 },
+    ]);
+  });
+
+  test("does not warn of the rathole below the shoe", () => {
+    const holeSections = [CASING, createSection("openHole", 12.25, 6000, 6030), { ...OPEN_HOLE, topMd: 6030 }];
+
+    expect(listGeometryWarnings(createWell({ holeSections }))).toEqual([]);
   });
 
   test("has no warning for a well without geometry", () => {

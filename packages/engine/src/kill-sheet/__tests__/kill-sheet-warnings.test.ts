@@ -87,6 +87,28 @@ describe("warnings about the well", () => {
     expect(listWellWarnings({ tvdBit: 9000, surveyStations: [{ md: 7000, tvd: 7000 }] })).toEqual([]);
   });
 
+  test("asks for the kick-off when the first station is already deviated", () => {
+    expect(listWellWarnings({ tvdBit: 8000, surveyStations: [{ md: 9000, tvd: 8000 }] })).toEqual([
+      { code: "surveyMissing" },
+    ]);
+  });
+
+  test("warns of open hole that is wider than the shoe", () => {
+    expect(listWellWarnings({ holeSections: [CASING, { ...OPEN_HOLE, innerDiameter: 12.25 }] })).toEqual([
+      { code: "holeWiderThanShoe", holeDiameter: 12.25, shoeDiameter: 8.681 },
+    ]);
+  });
+
+  test("warns of a choke line that does not reach the BOP", () => {
+    expect(listReadingWarnings({ chokeLineLength: 1999 }, createSubseaWell())).toEqual([
+      { code: "chokeLineTooShort", chokeLineLength: 1999, bopDepth: 2000 },
+    ]);
+  });
+
+  test("accepts a choke line as long as the BOP is deep", () => {
+    expect(listReadingWarnings({ chokeLineLength: 2000 }, createSubseaWell())).toEqual([]);
+  });
+
   test("reports a top pipe that was fitted to bit depth", () => {
     expect(listWellWarnings({ stringComponents: [createComponent("drillPipe", 5, 4.276, 9700)] })).toEqual([
       { code: "topPipeFitted", stringLength: 9700, mdBit: 10_000 },

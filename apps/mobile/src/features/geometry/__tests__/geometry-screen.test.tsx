@@ -172,6 +172,39 @@ test("Update depth moves the bit, the open hole and the top pipe", async () => {
   expect(store.readRecords("stringcomponents").at(-1).length).toBe(9500);
 });
 
+describe("Update depth from the end of build", () => {
+  async function enterLateralDepth(surveyStations = []) {
+    const store = await renderGeometry({ tvdBit: 9000, surveyStations });
+    await pressControl(/^Update depth/);
+    await fillFields({ "Bit MD": "14000" });
+    return store;
+  }
+
+  test("says that it keeps the old depth as a survey station, and does", async () => {
+    const store = await enterLateralDepth();
+    expect(screen.getByText(/keeps the old bit depth \(10000 ft MD · 9000 ft TVD\)/)).toBeOnTheScreen();
+
+    await pressControl("Save");
+
+    expect(store.readRecords("wells")[0].surveyStations).toEqual([{ md: 10000, tvd: 9000 }]);
+  });
+
+  test("adds no station when the depth is corrected", async () => {
+    const store = await enterLateralDepth();
+
+    await pressControl("Correct the depth", "radio");
+    await pressControl("Save");
+
+    expect(store.readRecords("wells")[0].surveyStations).toEqual([]);
+  });
+
+  test("says when the survey has no room for the old depth", async () => {
+    await enterLateralDepth(Array.from({ length: 100 }, (_, index) => ({ md: index + 1, tvd: index + 1 })));
+
+    expect(screen.getByText(/at most 100 stations, so it loses the old bit depth/)).toBeOnTheScreen();
+  });
+});
+
 describe("Update depth to a shallower MD", () => {
   async function enterShallowerDepth() {
     const store = await renderGeometry();

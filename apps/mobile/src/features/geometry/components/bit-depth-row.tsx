@@ -1,4 +1,4 @@
-import { ListCard, ListRow } from "@standpipe/ui";
+import { ListCard, ListRow, type ListRowProps } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import type { WellModel } from "@standpipe/engine";
 import type { WellProps } from "../../../components/well-scope";
@@ -9,10 +9,8 @@ import { saveWellModel } from "../../../state/wells";
 import { DepthPairValue } from "./depth-pair-value";
 import { UpdateDepthSheet } from "./update-depth-sheet";
 
-interface BitDepthRowProps<Well extends WellModel> {
+interface BitDepthRowProps<Well extends WellModel> extends Pick<ListRowProps, "title" | "description" | "hasWarning"> {
   readonly well: Well;
-  readonly title: string;
-  readonly description: string;
   /** Receives the well with the bit, the open hole and the top pipe moved. Resolves to whether it was accepted. */
   readonly onUpdate: (updatedWell: Well) => boolean | Promise<boolean>;
 }
@@ -20,16 +18,14 @@ interface BitDepthRowProps<Well extends WellModel> {
 /** Shows the bit depth, and opens the sheet that updates it. */
 export function BitDepthRow<Well extends WellModel>({
   well,
-  title,
-  description,
   onUpdate,
+  ...rowProps
 }: BitDepthRowProps<Well>): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <ListRow
-        title={title}
-        description={description}
+        {...rowProps}
         value={<DepthPairValue md={well.mdBit} tvd={well.tvdBit} unitSystem={well.unitSystem} />}
         onPress={() => setIsEditing(true)}
       />

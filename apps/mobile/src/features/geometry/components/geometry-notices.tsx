@@ -7,7 +7,7 @@ import { useQuantityFormatter } from "../../../state/use-settings";
 import { saveWellModel } from "../../../state/wells";
 import { listGeometryFixes } from "../geometry-fixes";
 
-const WARNING_CODES: readonly WellIssue["code"][] = ["stringLengthMismatch", "shoeDepthMismatch"];
+const WARNING_CODES: readonly WellIssue["code"][] = ["stringLengthMismatch", "shoeDepthMismatch", "holeWiderThanShoe"];
 
 interface GeometryNoticesProps extends WellProps {
   readonly issues: readonly WellIssue[];

@@ -15,7 +15,7 @@ export function HoleSectionList({ well }: WellProps): ReactElement {
   const formatter = useQuantityFormatter(well.unitSystem);
   const issues = [
     ...listLocatedErrors(well).filter(({ code }) => code === "geometryIncomplete"),
-    ...listGeometryWarnings(well).filter(({ code }) => code === "shoeDepthMismatch"),
+    ...listGeometryWarnings(well).filter(({ code }) => code !== "stringLengthMismatch"),
   ];
 
   function describeSize(section: HoleSection): string {

@@ -1,24 +1,22 @@
 import {
   canShortenHole,
+  listPassedPoints,
   updateBitDepth,
   type BitDepth,
-  type ShallowerBitCause,
+  type DepthChangeCause,
   type WellModel,
 } from "@standpipe/engine";
-import { Caption, SegmentedControl } from "@standpipe/ui";
+import { Caption } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import type { FormIssue } from "../../../components/form/field-definitions";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
-import { useAppForm, useFormValue } from "../../../components/form/use-app-form";
+import { useAppForm, useFormValues } from "../../../components/form/use-app-form";
 import { BIT_DEPTH_FIELDS } from "../../../components/form/well-fields";
 import { describeWellIssue } from "../../../presentation/geometry-messages";
 import { useQuantityFormatter } from "../../../state/use-settings";
-
-const CAUSE_OPTIONS = [
-  { value: "pulledOffBottom", label: "Pulled off bottom" },
-  { value: "depthCorrected", label: "Correct the depth" },
-] as const;
+import { DepthCauseControl } from "./depth-cause-control";
+import { PassedPointsChoice } from "./passed-points-choice";
 
 interface UpdateDepthSheetProps<Well extends WellModel> {
   readonly well: Well;
@@ -32,29 +30,42 @@ export function UpdateDepthSheet<Well extends WellModel>({
   onClose,
 }: UpdateDepthSheetProps<Well>): ReactElement {
   const formatter = useQuantityFormatter(well.unitSystem);
-  const [cause, setCause] = useState<ShallowerBitCause>("pulledOffBottom");
+  const [isCorrection, setIsCorrection] = useState(false);
+
+  function selectCause({ mdBit }: BitDepth): DepthChangeCause {
+    if (isCorrection) return "depthCorrected";
+    return mdBit < well.mdBit ? "pulledOffBottom" : "drilledAhead";
+  }
 
   function findIssue(depth: BitDepth): FormIssue<typeof BIT_DEPTH_FIELDS> | undefined {
-    const result = updateBitDepth(well, depth, cause);
+    const result = updateBitDepth(well, depth, selectCause(depth));
     const error = result.ok ? undefined : result.errors[0];
     return error && { field: "point" in error ? "tvdBit" : "mdBit", ...describeWellIssue(error, formatter) };
   }
 
   function handleSave(depth: BitDepth): boolean | Promise<boolean> {
-    const result = updateBitDepth(well, depth, cause);
+    const result = updateBitDepth(well, depth, selectCause(depth));
     return result.ok && onUpdate(result.value);
   }
 
   const form = useAppForm({ fields: BIT_DEPTH_FIELDS, unitSystem: well.unitSystem, initialValues: well, findIssue });
-  const needsCause = canShortenHole(well, useFormValue(form, "mdBit") ?? well.mdBit);
+  const { mdBit = well.mdBit, tvdBit } = useFormValues(form);
+  const isAboveBottom = canShortenHole(well, mdBit);
+  const passedPoints = tvdBit === undefined ? [] : listPassedPoints(well, { ...well, mdBit, tvdBit });
   return (
     <FormSheet title="Update depth" form={form} onSave={handleSave} onClose={onClose}>
       <FieldRow form={form} names={["mdBit", "tvdBit"]} hasAutoFocus />
-      {needsCause && (
-        <SegmentedControl label="Why the bit is shallower" options={CAUSE_OPTIONS} value={cause} onChange={setCause} />
+      {isAboveBottom && (
+        <DepthCauseControl movementLabel="Pulled off bottom" isCorrection={isCorrection} onChange={setIsCorrection} />
       )}
+      <PassedPointsChoice
+        well={well}
+        passedPoints={passedPoints}
+        isCorrection={isCorrection}
+        onChange={setIsCorrection}
+      />
       <Caption>
-        {needsCause && cause === "pulledOffBottom"
+        {isAboveBottom && !isCorrection
           ? `The hole stays ${formatter.formatText(well.mdBit, "length", "entered")} deep. The top pipe moves with the bit.`
           : "The top pipe moves with the bit, and so does the open hole while the bit is on bottom."}
       </Caption>

@@ -110,6 +110,48 @@ test("clears the leak-off test when the shoe moves", async () => {
   expect(store.readRecords("wells")[0]).not.toHaveProperty("leakOffTest");
 });
 
+describe("moving a shoe down from the end of build", () => {
+  const kickOff = { md: 7300, tvd: 7300 };
+
+  test.each([
+    ["Drilled ahead", [kickOff, { md: 8400, tvd: 8000 }]],
+    ["Correct the depth", [kickOff]],
+  ])("with %s leaves the survey stations %j", async (causeLabel, expectedStations) => {
+    const { store } = await renderApp("/wells/horizontal/edit", [addPreparedWell("horizontal")]);
+    await fillFields({ "Shoe MD": "12000" });
+
+    await pressControl(causeLabel, "radio");
+    await pressControl("Save");
+
+    expect(store.readRecords("wells")[0].surveyStations).toEqual(expectedStations);
+  });
+});
+
+describe("a duplicate for the next hole section", () => {
+  async function duplicateWell(shoeDepth) {
+    const { store } = await renderApp("/wells/subsea/duplicate", [addPreparedWell("subsea")]);
+    await fillFields({ "Bit MD": "17000", "Bit TVD": "17000", "Shoe MD": shoeDepth, "Shoe TVD": shoeDepth });
+    await pressControl("Save");
+    return store;
+  }
+
+  test.each(["15180", "15200", "15500"])("does not extend the old hole below a shoe at %s ft", async (shoeDepth) => {
+    const store = await duplicateWell(shoeDepth);
+
+    expect(store.readRecords("wells")).toHaveLength(2);
+    expect(store.readRecords("holesections").at(-1)).toMatchObject({ innerDiameter: 12.25, bottomMd: 15200 });
+  });
+
+  test("offers the liner from the old shoe to the new one as the next section", async () => {
+    await duplicateWell("15200");
+
+    await pressControl("Add hole section");
+
+    expect(screen.getByRole("radio", { name: "Liner" })).toBeChecked();
+    expect(["Top MD", "Bottom MD"].map((label) => getField(label).props.value)).toEqual(["11800", "15200"]);
+  });
+});
+
 describe("leaving an edited form", () => {
   async function leaveEditedForm() {
     await renderApp("/");
