@@ -7,6 +7,7 @@ import {
 import { savePump } from "@standpipe/mobile/src/state/pumps";
 import { combineUpdates, type RecordUpdate } from "@standpipe/mobile/src/state/record-update";
 import { createWell, type NewWell } from "@standpipe/mobile/src/state/wells";
+import { preKickValuesSchema } from "@standpipe/mobile/src/storage/schemas/kill-sheet";
 import type { Pump } from "@standpipe/mobile/src/storage/schemas/pump";
 import sampleWells from "./sample-wells.json";
 
@@ -23,7 +24,7 @@ interface Sample {
 
 export const SAMPLES = sampleWells as readonly Sample[];
 
-const HOUR_MILLISECONDS = 3_600_000;
+export const HOUR_MILLISECONDS = 3_600_000;
 const AGES_IN_HOURS: Readonly<Record<SampleId, number>> = { vertical: 2, subsea: 9, horizontal: 96, tapered: 240 };
 
 export function getSample(sampleId: SampleId): Sample {
@@ -105,6 +106,7 @@ export function addSampleKillSheet(sampleId: SampleId, overrides: Partial<KillSh
       snapshot: well,
       wellMudWeight: well.mudWeight,
       wellLotEmw: killSheetInput.lotEmw,
+      wellPreKickValues: preKickValuesSchema.parse(killSheetInput),
       ...overrides,
     };
     const result = calculateKillSheetRecord(content, context.currentTime);

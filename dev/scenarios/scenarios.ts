@@ -5,6 +5,7 @@ import { selectUnitPreset, updateSettings } from "@standpipe/mobile/src/state/se
 import { updateWell } from "@standpipe/mobile/src/state/wells";
 import { MAXIMUM_NAME_LENGTH } from "@standpipe/mobile/src/storage/schemas/primitives";
 import { createMemoryStore } from "../memory-store";
+import { addCompletedKill } from "./completed-kill";
 import { HYDRAULICS_SCENARIOS } from "./hydraulics-scenarios";
 import { KILL_TRACKING_SCENARIOS } from "./kill-tracking-scenarios";
 import { addLargestWell, addManyWells } from "./large-records";
@@ -21,6 +22,8 @@ import { createStoredValues } from "./stored-values";
 import { TOOL_SCENARIOS } from "./tool-scenarios";
 
 const LONG_NAME_SUFFIX = "North Kittiwake Extension Platform B Slot 14 Sidetrack T2 R1";
+
+const MISTYPED_PRE_KICK_VALUES = { scrPressure: 250, chokeLineFriction: 50, chokeLineId: 4, chokeLineLength: 433 };
 
 const SAMPLE_KILL_SHEETS = [addSampleWells(), ...SAMPLES.map(({ description }) => addSampleKillSheet(description))];
 
@@ -51,6 +54,32 @@ const SCENARIOS = {
   },
   drafts: {
     updates: [...SAMPLE_KILL_SHEETS, updateWell("vertical", (well) => ({ ...well, mudWeight: 11, tvdBit: 9950 }))],
+  },
+  "corrected-pre-kick-data": {
+    updates: [
+      addPreparedWell("subsea", { surfaceLineVolume: 12 }),
+      addSampleKillSheet("subsea", { ...MISTYPED_PRE_KICK_VALUES, wellPreKickValues: MISTYPED_PRE_KICK_VALUES }),
+    ],
+  },
+  "completed-kill": { updates: [addCompletedKill()] },
+  "implausible-sizes": {
+    updates: [
+      addPreparedWell("subsea", {
+        waterDepth: 7000,
+        surfaceLineVolume: 12,
+        activePitVolume: 900,
+        holeSections: [
+          ...getSample("subsea").well.holeSections,
+          { kind: "liner", innerDiameter: 8.681, topMd: 11_500, bottomMd: 14_000 },
+        ],
+      }),
+      addPreparedWell("horizontal", {
+        holeSections: [
+          ...getSample("horizontal").well.holeSections,
+          { kind: "liner", innerDiameter: 6.875, topMd: 8200, bottomMd: 12_000 },
+        ],
+      }),
+    ],
   },
   warnings: {
     updates: [

@@ -4,6 +4,7 @@ import type { ScreenState } from "./screen-state";
 const HOME = { path: "/", scenario: "sample-wells" } as const;
 const NEW_WELL = { path: "/wells/new", scenario: "empty" } as const;
 const GEOMETRY = { path: "/wells/vertical/geometry", scenario: "sample-wells" } as const;
+const SECOND_KICK = { path: "/wells/vertical/kick", scenario: "completed-kill" } as const;
 const VOLUMES = { path: "/wells/vertical/volumes", scenario: "sample-wells" } as const;
 
 export const WELL_STATES: readonly ScreenState[] = [
@@ -35,6 +36,13 @@ export const WELL_STATES: readonly ScreenState[] = [
   },
   { name: "well-form-edit", path: "/wells/subsea/edit", scenario: "sample-wells" },
   { name: "well-form-duplicate", path: "/wells/vertical/duplicate", scenario: "sample-wells" },
+  {
+    name: "well-form-next-section",
+    path: "/wells/horizontal/duplicate",
+    scenario: "sample-wells",
+    units: "field",
+    prepare: (page) => fillFields(page, { "Bit MD": "20000", "Shoe MD": "18000" }),
+  },
   {
     name: "well-form-failed",
     path: "/wells/vertical/edit",
@@ -79,6 +87,55 @@ export const WELL_STATES: readonly ScreenState[] = [
       await tapControl(page, /^Update depth/);
       await fillFields(page, { "Bit MD": "9000", "Bit TVD": "9000" });
     },
+  },
+  {
+    name: "geometry-changed-angle",
+    ...GEOMETRY,
+    units: "field",
+    prepare: async (page) => {
+      await tapControl(page, /^Update depth/);
+      await fillFields(page, { "Bit MD": "11500", "Bit TVD": "11000" });
+    },
+  },
+  { name: "geometry-wide-hole", path: "/wells/horizontal/geometry", scenario: "implausible-sizes" },
+  { name: "kill-sheets-implausible-sizes", path: "/wells/subsea/kill-sheets", scenario: "implausible-sizes" },
+  { name: "kill-sheets-after-kill", path: "/wells/vertical/kill-sheets", scenario: "completed-kill" },
+  { name: "kick-form-old-values", path: "/wells/horizontal/kick", scenario: "sample-wells" },
+  { name: "kick-form-surface-volumes", path: "/wells/subsea/kick", scenario: "implausible-sizes" },
+  { name: "kick-form-after-kill", ...SECOND_KICK },
+  {
+    name: "kick-form-mud-not-chosen",
+    ...SECOND_KICK,
+    units: "field",
+    prepare: async (page) => {
+      await fillFields(page, { SIDPP: "260" });
+      await tapControl(page, "Calculate");
+    },
+  },
+  {
+    name: "kick-form-kill-mud-chosen",
+    ...SECOND_KICK,
+    units: "field",
+    prepare: async (page) => {
+      await fillFields(page, { SIDPP: "260" });
+      await tapControl(page, "Use 11.0 ppg");
+    },
+  },
+  {
+    name: "result-implausible-sizes",
+    path: "/wells/subsea/kick",
+    scenario: "implausible-sizes",
+    units: "field",
+    prepare: async (page) => {
+      await fillFields(page, { SIDPP: "450" });
+      await tapControl(page, "Calculate");
+    },
+  },
+  {
+    name: "result-corrected-pre-kick-data",
+    path: "/kill-sheets/subsea",
+    scenario: "corrected-pre-kick-data",
+    prepare: (page) => tapControl(page, "Recalculate"),
   },
   { name: "volumes", ...VOLUMES },
   { name: "volumes-subsea", ...VOLUMES, path: "/wells/subsea/volumes" },

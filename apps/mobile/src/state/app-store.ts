@@ -6,12 +6,13 @@ import { createRecordWriter, type WriteError } from "../storage/record-writer";
 import type { KillLog } from "../storage/schemas/kill-log";
 import type { KillSheet } from "../storage/schemas/kill-sheet";
 import type { RecordUpdate } from "./record-update";
+import type { Well } from "./well-assembly";
 
 /** A calculated sheet whose write is pending or has failed. */
 export interface UnsavedKillSheet {
   readonly sheet: KillSheet;
-  /** The changes to the well that are saved with the sheet. */
-  readonly wellUpdate?: RecordUpdate;
+  /** The well with the values typed on the sheet's form, which is saved with the sheet. */
+  readonly editedWell?: Well;
   readonly hasFailed: boolean;
 }
 

@@ -10,11 +10,12 @@ import {
 } from "@standpipe/engine";
 import { storedResultsSchema, type KillSheet } from "../storage/schemas/kill-sheet";
 import type { Pump } from "../storage/schemas/pump";
+import { findPreKickCorrections, selectPreKickValues } from "./pre-kick-corrections";
 import { findRecordedSlowRate } from "./pre-kick-data";
 import { findPump, getPumpOutput } from "./pumps";
 import { upsertRecord, type RecordUpdate } from "./record-update";
 import { extractWellModel, type Well } from "./well-assembly";
-import { hasShoeMoved } from "./wells";
+import { hasShoeMoved, isEditOfWell } from "./wells";
 
 /** A sheet's inputs and snapshot, before it is calculated. */
 export type KillSheetContent = Omit<KillSheet, "results" | "updatedAt">;
@@ -24,6 +25,8 @@ export interface KillSheetEntry {
   readonly saveStatus: "saved" | "saving" | "failed";
   /** Whether any version of the sheet is in storage. */
   readonly isStored: boolean;
+  /** The well with the values typed for an unsaved sheet. */
+  readonly editedWell?: Well;
 }
 
 export function calculateKillSheetRecord(
@@ -41,19 +44,28 @@ function getCurrentPumpOutput(sheet: KillSheet, pumps: readonly Pump[]): number 
   return getPumpOutput(findPump(pumps, sheet.pumpId), sheet.snapshot.unitSystem) ?? sheet.outputPerStroke;
 }
 
+/** Returns the well as it will be once the sheet is saved. */
+export function resolveSheetWell({ editedWell }: KillSheetEntry, storedWell: Well): Well {
+  return editedWell && isEditOfWell(editedWell, storedWell) ? editedWell : storedWell;
+}
+
 /** Returns how the well and the pump have changed since the sheet was calculated. Any change makes it a draft. */
 export function listKillSheetChanges(
-  { sheet, saveStatus }: KillSheetEntry,
-  well: Well,
+  entry: KillSheetEntry,
+  storedWell: Well,
   pumps: readonly Pump[],
 ): SnapshotChange[] {
-  const calculatedWell = { ...sheet.snapshot, mudWeight: sheet.wellMudWeight, lotEmw: sheet.wellLotEmw };
-  // The values typed for an unsaved sheet have not reached the well yet.
-  const hasPendingWellUpdate = saveStatus !== "saved" && Date.parse(well.updatedAt) <= Date.parse(sheet.updatedAt);
-  const currentWell = hasPendingWellUpdate ? calculatedWell : { ...well, lotEmw: resolveLotEmw(well) };
+  const { sheet } = entry;
+  const well = resolveSheetWell(entry, storedWell);
   return listSnapshotChanges(
-    { ...calculatedWell, outputPerStroke: sheet.outputPerStroke },
-    { ...currentWell, outputPerStroke: getCurrentPumpOutput(sheet, pumps) },
+    { ...sheet, ...sheet.snapshot, mudWeight: sheet.wellMudWeight, lotEmw: sheet.wellLotEmw },
+    {
+      ...sheet,
+      ...extractWellModel(well),
+      ...findPreKickCorrections(well, sheet),
+      lotEmw: resolveLotEmw(well),
+      outputPerStroke: getCurrentPumpOutput(sheet, pumps),
+    },
   );
 }
 
@@ -93,9 +105,13 @@ export function rebaseKillSheet(
   const wellLotEmw = resolveLotEmw(well);
   // A leak-off test belongs to its shoe.
   const isLotOutdated = wellLotEmw !== sheet.wellLotEmw || hasShoeMoved(sheet.snapshot, well);
+  const movedSheet = { ...sheet, snapshot: { ...extractWellModel(well), mudWeight } };
   const content = {
-    ...sheet,
-    snapshot: { ...extractWellModel(well), mudWeight },
+    ...movedSheet,
+    // The well's rate applies if it was taken at the old mud weight at shut-in, or at the new one.
+    ...findPreKickCorrections(well, sheet),
+    ...findPreKickCorrections(well, movedSheet),
+    wellPreKickValues: selectPreKickValues(well, movedSheet),
     wellMudWeight: well.mudWeight,
     wellLotEmw,
     outputPerStroke: getCurrentPumpOutput(sheet, pumps),

@@ -4,6 +4,7 @@ import type { AppState, AppStore, UnsavedKillLog, UnsavedKillSheet } from "./app
 import { saveKillLog } from "./kill-logs";
 import { saveKillSheet } from "./kill-sheets";
 import { combineUpdates } from "./record-update";
+import { saveEditedWell } from "./wells";
 
 export function findUnsavedSheet({ unsavedKillSheets }: AppState, sheetId: string): UnsavedKillSheet | undefined {
   return unsavedKillSheets.find(({ sheet }) => sheet.id === sheetId);
@@ -33,7 +34,7 @@ export async function writeUnsavedRecords(appStore: AppStore, sheetId: string): 
   const sheetEntry = findUnsavedSheet(appStore.getState(), sheetId);
   const logEntry = findUnsavedLog(appStore.getState(), sheetId);
   const updates = [
-    sheetEntry?.wellUpdate,
+    sheetEntry?.editedWell && saveEditedWell(sheetEntry.editedWell),
     sheetEntry && saveKillSheet(sheetEntry.sheet),
     logEntry && saveKillLog(logEntry.log),
   ].filter((update) => update !== undefined);

@@ -7,18 +7,18 @@ import type { KillSheet } from "../storage/schemas/kill-sheet";
 import { useAppStore } from "./app-store-context";
 import { findKillLog } from "./kill-logs";
 import { calculateKillSheetRecord, deleteKillSheet, type KillSheetContent } from "./kill-sheets";
-import type { RecordUpdate } from "./record-update";
 import { findUnsavedSheet, setUnsavedLog, setUnsavedSheet, writeUnsavedRecords } from "./unsaved-records";
 import { useRecordUpdates } from "./use-record-updates";
 import { useDisplaySettings } from "./use-settings";
+import type { Well } from "./well-assembly";
 
 interface KillSheetActions {
   /**
-   * Calculates a sheet, makes it available at once, and saves it in the background together with `wellUpdate`.
+   * Calculates a sheet, makes it available at once, and saves it in the background together with `editedWell`.
    * A sheet with a log is a record, so its new content becomes a sheet with a new id, which replaces it.
    * Returns undefined, after a toast, if it cannot be calculated.
    */
-  readonly commitSheet: (content: KillSheetContent, wellUpdate?: RecordUpdate) => KillSheet | undefined;
+  readonly commitSheet: (content: KillSheetContent, editedWell?: Well) => KillSheet | undefined;
   /** Writes an unsaved sheet and its log as they are, and shows a toast on failure. */
   readonly saveSheet: (sheetId: string) => Promise<void>;
   /** `onConfirmed` runs before the write, so that a screen of the sheet can close while the sheet exists. */
@@ -51,7 +51,7 @@ export function useKillSheetActions(): KillSheetActions {
   return {
     saveSheet,
 
-    commitSheet: (content, wellUpdate) => {
+    commitSheet: (content, editedWell) => {
       const { id, previousSheetId } = hasKillLog(content.id)
         ? { id: generateId(), previousSheetId: content.id }
         : content;
@@ -70,7 +70,7 @@ export function useKillSheetActions(): KillSheetActions {
       }
       setUnsavedSheet(appStore, id, {
         sheet: result.value,
-        wellUpdate: wellUpdate ?? findUnsavedSheet(appStore.getState(), id)?.wellUpdate,
+        editedWell: editedWell ?? findUnsavedSheet(appStore.getState(), content.id)?.editedWell,
         hasFailed: false,
       });
       void saveSheet(id);

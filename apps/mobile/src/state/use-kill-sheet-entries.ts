@@ -8,8 +8,9 @@ export function useKillSheetEntries(): readonly KillSheetEntry[] {
   const unsavedSheets = useAppState((state) => state.unsavedKillSheets);
   return useMemo(
     () => [
-      ...unsavedSheets.map(({ sheet, hasFailed }): KillSheetEntry => ({
+      ...unsavedSheets.map(({ sheet, editedWell, hasFailed }): KillSheetEntry => ({
         sheet,
+        editedWell,
         saveStatus: hasFailed ? "failed" : "saving",
         isStored: storedSheets.some(({ id }) => id === sheet.id),
       })),

@@ -1,4 +1,5 @@
 import type { WellModel } from "../well-model";
+import type { PreKickInput } from "./kill-sheet-input";
 
 const COMPARED_VALUES = [
   "mdBit",
@@ -10,14 +11,16 @@ const COMPARED_VALUES = [
   "mudWeight",
   "lotEmw",
   "outputPerStroke",
+  "scrPressure",
+  "chokeLineFriction",
+  "chokeLineId",
+  "chokeLineLength",
+  "surfaceLineVolume",
 ] as const;
 const COMPARED_LISTS = ["holeSections", "stringComponents", "surveyStations"] as const;
 
 /** What a kill sheet takes from its well and its pump. */
-interface SheetBasis extends WellModel {
-  readonly lotEmw?: number;
-  readonly outputPerStroke?: number;
-}
+type SheetBasis = WellModel & PreKickInput;
 
 export type SnapshotChange =
   | {

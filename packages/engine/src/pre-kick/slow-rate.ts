@@ -19,6 +19,11 @@ interface SlowRateConditions {
 export const SLOW_RATE_EXPIRY_CAUSES = ["mudWeight", "pumpOutput", "depth", "age"] as const;
 export type SlowRateExpiryCause = (typeof SLOW_RATE_EXPIRY_CAUSES)[number];
 
+/** Returns whether a value that changes while drilling is old. Timestamps are in milliseconds. */
+export function hasExpired(recordedTimestamp: number, currentTimestamp: number): boolean {
+  return currentTimestamp - recordedTimestamp >= MAXIMUM_AGE_MILLISECONDS;
+}
+
 /** Returns why a slow rate taken under `recorded` is old, or undefined if it is current. */
 export function findSlowRateExpiryCause(
   recorded: SlowRateConditions,
@@ -29,6 +34,6 @@ export function findSlowRateExpiryCause(
   if (recorded.mudWeight !== current.mudWeight) return "mudWeight";
   if (recorded.outputPerStroke !== current.outputPerStroke) return "pumpOutput";
   if (!isDeeper(maximumDepthChange, Math.abs(current.mdBit - recorded.mdBit))) return "depth";
-  if (current.timestamp - recorded.timestamp >= MAXIMUM_AGE_MILLISECONDS) return "age";
+  if (hasExpired(recorded.timestamp, current.timestamp)) return "age";
   return undefined;
 }

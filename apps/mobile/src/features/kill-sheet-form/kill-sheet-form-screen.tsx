@@ -9,6 +9,10 @@ import { useRouteWell } from "../../components/well-scope";
 import { formatKickSubtitle } from "../../presentation/well-subtitle";
 import { useServices } from "../../services/services";
 import { useCollection } from "../../state/app-store-context";
+import { resolveSheetWell } from "../../state/kill-sheets";
+import { useCurrentTimestamp } from "../../state/use-current-timestamp";
+import { usePumpedKillMud } from "../../state/use-pumped-kill-mud";
+import { PumpedKillMudNotice } from "../pre-kick";
 import { LiveKillMudWeight } from "./components/live-kill-mud-weight";
 import { PreRecordedRows } from "./components/pre-recorded-rows";
 import { createInitialSheet, listIncompleteGroups } from "./kill-sheet-form";
@@ -16,12 +20,15 @@ import { useKillSheetFormController, type KillSheetFormOptions } from "./use-kil
 
 function KillSheetFormScreen(options: KillSheetFormOptions): ReactElement {
   const controller = useKillSheetFormController(options);
-  const { form, well, sheet, calculateSheet } = controller;
+  const { form, well, sheet, pumpedKillMud, calculateSheet } = controller;
   const incompleteGroups = listIncompleteGroups(options.initialSheet);
+  const currentTimestamp = useCurrentTimestamp();
 
   return (
     <Screen
-      header={<ScreenHeader title="Kill Sheet" subtitle={formatKickSubtitle(well.name, sheet.kickTime)} />}
+      header={
+        <ScreenHeader title="Kill Sheet" subtitle={formatKickSubtitle(well.name, sheet.kickTime, currentTimestamp)} />
+      }
       footer={
         <View className="flex-row items-center gap-2">
           <LiveKillMudWeight form={form} tvd={sheet.snapshot.tvdBit} />
@@ -34,9 +41,21 @@ function KillSheetFormScreen(options: KillSheetFormOptions): ReactElement {
           form={form}
           names={["sidpp", "sicp", "pitGain"]}
           hasAutoFocus={sheet.sidpp === undefined}
-          isLastRow={incompleteGroups.length === 0}
+          isLastRow={incompleteGroups.length === 0 && !pumpedKillMud}
         />
       </Card>
+      {pumpedKillMud && (
+        <>
+          <PumpedKillMudNotice
+            well={well}
+            pumpedKillMud={pumpedKillMud}
+            onSelect={(mudWeight) => form.setValues({ mudWeight })}
+          />
+          <Card>
+            <FieldRow form={form} names={["mudWeight"]} isLastRow={incompleteGroups.length === 0} />
+          </Card>
+        </>
+      )}
       <PreRecordedRows controller={controller} incompleteGroups={incompleteGroups} />
     </Screen>
   );
@@ -46,24 +65,26 @@ export function NewKillSheetScreen(): ReactElement {
   const { generateId, getTimestamp } = useServices();
   const well = useRouteWell();
   const pumps = useCollection("pumps");
+  const pumpedKillMud = usePumpedKillMud(well);
   const [initialSheet] = useState(() => createInitialSheet(generateId(), well, pumps, getTimestamp()));
   return (
     <KillSheetFormScreen
       well={well}
       initialSheet={initialSheet}
+      pumpedKillMud={pumpedKillMud}
       onCalculated={(sheetId) => router.replace(`/kill-sheets/${sheetId}`)}
     />
   );
 }
 
 export function EditKillSheetScreen(): ReactElement {
-  const { well, sheet, changes } = useRouteKillSheet();
-  const storedSheet = useCollection("killSheets").find(({ id }) => id === sheet.id);
+  const routeSheet = useRouteKillSheet();
+  const { well, sheet, changes } = routeSheet;
   return (
     <KillSheetFormScreen
-      well={well}
+      well={resolveSheetWell(routeSheet, well)}
       initialSheet={sheet}
-      storedSheet={storedSheet}
+      oldSheet={sheet}
       isDraft={changes.length > 0}
       onCalculated={(sheetId) => router.dismissTo(`/kill-sheets/${sheetId}`)}
     />

@@ -1,44 +1,66 @@
 import { resolveLotEmw } from "@standpipe/engine";
 import { findSheetExpiryCause, type KillSheetContent } from "../../state/kill-sheets";
-import { combineUpdates, type RecordUpdate } from "../../state/record-update";
+import { selectDraftPreKickValues, selectPreKickValues } from "../../state/pre-kick-corrections";
+import type { SlowRateReading } from "../../state/pre-kick-data";
+import type { PumpedKillMud } from "../../state/use-pumped-kill-mud";
 import type { Well } from "../../state/well-assembly";
 import type { InitialSheet } from "./kill-sheet-form";
-import { hasWellInputEdits, mergeSheetEdits, mergeSheetInputs, updateWellIfUnchanged } from "./well-updates";
+import { mergeSlowRate } from "./slow-rate-updates";
+import { hasWellInputEdits, mergeSheetEdits, mergeSheetInputs } from "./well-updates";
 
 export interface SheetSource {
   readonly well: Well;
   readonly initialSheet: InitialSheet;
-  /** The sheet as it is in storage. Undefined for a new sheet, all of whose inputs go to the well. */
-  readonly storedSheet?: KillSheetContent;
+  /** The sheet before this edit. Undefined for a new sheet, all of whose inputs go to the well. */
+  readonly oldSheet?: KillSheetContent;
   /** An edit of a draft changes nothing in the well. */
   readonly isDraft?: boolean;
+  /** Set for a new sheet whose mud weight the user must choose. */
+  readonly pumpedKillMud?: PumpedKillMud;
+}
+
+interface FormContent {
+  readonly sheet: KillSheetContent;
+  /** The slow rate that the form was last filled with, before any typing. */
+  readonly filledRate: Partial<SlowRateReading>;
 }
 
 interface SheetSubmission {
   readonly content: KillSheetContent;
-  readonly wellUpdate?: RecordUpdate;
+  readonly editedWell?: Well;
 }
 
-/** Returns what Calculate saves for the values in `sheet`: the sheet's content, and the changes to its well. */
+/** Returns undefined if the form changes nothing in the well. */
+function createEditedWell(
+  { well, oldSheet, isDraft, pumpedKillMud }: SheetSource,
+  { sheet, filledRate }: FormContent,
+  currentTime: string,
+): Well | undefined {
+  if (!oldSheet) {
+    const mergedWell = mergeSlowRate(mergeSheetInputs(well, sheet, currentTime), sheet, filledRate, currentTime);
+    return pumpedKillMud ? { ...mergedWell, mudWeightUpdatedAt: currentTime } : mergedWell;
+  }
+  if (isDraft || !hasWellInputEdits(oldSheet, sheet)) return undefined;
+  return mergeSheetEdits(well, oldSheet, sheet, filledRate, currentTime);
+}
+
+/** Returns what Calculate saves: the sheet's content, and its well if that changes. */
 export function createSheetSubmission(
-  { well, initialSheet, storedSheet, isDraft }: SheetSource,
-  sheet: KillSheetContent,
+  source: SheetSource,
+  formContent: FormContent,
   timestamp: number,
 ): SheetSubmission {
-  function mergeIntoWell(oldWell: Well, recordedAt: string): Well {
-    return storedSheet
-      ? mergeSheetEdits(oldWell, storedSheet, sheet, recordedAt)
-      : mergeSheetInputs(oldWell, sheet, recordedAt);
-  }
-
-  const changesWell = !isDraft && (!storedSheet || hasWellInputEdits(storedSheet, sheet));
-  const newWell = changesWell ? mergeIntoWell(well, new Date(timestamp).toISOString()) : well;
-  const content = { ...sheet, slowRateExpiryCause: findSheetExpiryCause(sheet, initialSheet, newWell, timestamp) };
-  if (isDraft) return { content };
-
-  return {
-    content: { ...content, wellMudWeight: newWell.mudWeight, wellLotEmw: resolveLotEmw(newWell) },
-    // The empty update replaces that of an earlier, unsaved edit.
-    wellUpdate: changesWell ? updateWellIfUnchanged(well, mergeIntoWell) : combineUpdates(),
-  };
+  const { initialSheet, isDraft } = source;
+  const { sheet } = formContent;
+  const editedWell = createEditedWell(source, formContent, new Date(timestamp).toISOString());
+  const well = editedWell ?? source.well;
+  const wellValues = isDraft
+    ? { wellPreKickValues: selectDraftPreKickValues(well, initialSheet, sheet) }
+    : {
+        wellMudWeight: well.mudWeight,
+        wellLotEmw: resolveLotEmw(well),
+        wellPreKickValues: selectPreKickValues(well, sheet),
+      };
+  const slowRateExpiryCause = findSheetExpiryCause(sheet, initialSheet, well, timestamp);
+  return { content: { ...sheet, ...wellValues, slowRateExpiryCause }, editedWell };
 }

@@ -7,6 +7,7 @@ import { useCollection } from "../../state/app-store-context";
 import type { SlowRateReading } from "../../state/pre-kick-data";
 import { findPump, getPumpOutput } from "../../state/pumps";
 import { useKillSheetActions } from "../../state/use-kill-sheet-actions";
+import type { PumpedKillMud } from "../../state/use-pumped-kill-mud";
 import { useQuantityFormatter } from "../../state/use-settings";
 import type { Well } from "../../state/well-assembly";
 import { KILL_SHEET_FIELDS, type InitialSheet, type KillSheetForm } from "./kill-sheet-form";
@@ -23,6 +24,7 @@ type SheetSelections = Partial<Pick<InitialSheet, "snapshot" | "pumpId" | "kickT
 interface KillSheetFormController {
   readonly form: KillSheetForm;
   readonly well: Well;
+  readonly pumpedKillMud: PumpedKillMud | undefined;
   /** The initial sheet with the selections applied. Typed values are in `form`. */
   readonly sheet: InitialSheet;
   readonly updateSelections: (selections: SheetSelections) => void;
@@ -34,7 +36,7 @@ interface KillSheetFormController {
 const RATE_CONFIRMATION_BUTTONS = { confirmLabel: "Yes, calculate", cancelLabel: "Keep editing", isDestructive: false };
 
 export function useKillSheetFormController({ onCalculated, ...source }: KillSheetFormOptions): KillSheetFormController {
-  const { well, initialSheet, isDraft } = source;
+  const { well, initialSheet, isDraft, pumpedKillMud } = source;
   const { getTimestamp } = useServices();
   const requestConfirmation = useConfirmation();
   const pumps = useCollection("pumps");
@@ -46,7 +48,7 @@ export function useKillSheetFormController({ onCalculated, ...source }: KillShee
   const form = useAppForm({
     fields: KILL_SHEET_FIELDS,
     unitSystem,
-    initialValues: { ...initialSheet, mudWeight: initialMudWeight },
+    initialValues: { ...initialSheet, mudWeight: pumpedKillMud ? undefined : initialMudWeight },
   });
   const disableDiscardGuard = useDiscardGuard(useIsFormEdited(form) || selections !== undefined);
 
@@ -67,6 +69,7 @@ export function useKillSheetFormController({ onCalculated, ...source }: KillShee
   return {
     form,
     well,
+    pumpedKillMud,
     sheet,
     updateSelections: (newSelections) => setSelections((oldSelections) => ({ ...oldSelections, ...newSelections })),
     fillSlowRate,
@@ -76,8 +79,12 @@ export function useKillSheetFormController({ onCalculated, ...source }: KillShee
         if (question && !(await requestConfirmation({ ...question, ...RATE_CONFIRMATION_BUTTONS }))) return false;
 
         const typedSheet = { ...sheet, ...values, snapshot: { ...sheet.snapshot, mudWeight } };
-        const { content, wellUpdate } = createSheetSubmission(source, typedSheet, getTimestamp());
-        const calculatedSheet = commitSheet(content, wellUpdate);
+        const { content, editedWell } = createSheetSubmission(
+          source,
+          { sheet: typedSheet, filledRate },
+          getTimestamp(),
+        );
+        const calculatedSheet = commitSheet(content, editedWell);
         if (!calculatedSheet) return false;
         disableDiscardGuard();
         onCalculated(calculatedSheet.id);

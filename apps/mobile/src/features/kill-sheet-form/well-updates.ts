@@ -1,40 +1,22 @@
 import { listSnapshotChanges, resolveLotEmw } from "@standpipe/engine";
 import { PRE_KICK_FIELDS } from "../../components/form/well-fields";
 import type { KillSheetContent } from "../../state/kill-sheets";
-import { findRecordedSlowRate, listPumpRates, recordSlowRate } from "../../state/pre-kick-data";
-import type { RecordUpdate } from "../../state/record-update";
+import { listPumpRates, type SlowRateReading } from "../../state/pre-kick-data";
 import type { Well } from "../../state/well-assembly";
-import { updateWell } from "../../state/wells";
+import { correctRateConditions, mergeSlowRateEdit } from "./slow-rate-updates";
 
 type PreKickName = keyof typeof PRE_KICK_FIELDS;
 
 const PRE_KICK_NAMES = Object.keys(PRE_KICK_FIELDS) as PreKickName[];
 
-/** A pressure that the well already holds keeps its age, and takes the sheet's SPM and choke line friction. */
-function mergeSlowRate(well: Well, sheet: KillSheetContent, recordedAt: string): Well {
-  const { pumpId, scrPressure, scrSpm } = sheet;
-  if (scrPressure === undefined || scrSpm === undefined) return well;
-  const recordedRate =
-    findRecordedSlowRate(well, sheet) ?? listPumpRates(well, pumpId).find((rate) => rate.scrPressure === scrPressure);
-  if (!recordedRate) return recordSlowRate(well, { ...sheet, scrPressure, scrSpm }, recordedAt);
-
-  const chokeLineFriction = sheet.chokeLineFriction ?? recordedRate.chokeLineFriction;
-  return {
-    ...well,
-    slowRates: well.slowRates
-      .filter((rate) => rate === recordedRate || rate.pumpId !== recordedRate.pumpId || rate.scrSpm !== scrSpm)
-      .map((rate) => (rate === recordedRate ? { ...rate, scrSpm, chokeLineFriction } : rate)),
-  };
-}
-
 /**
- * Returns the well with the depth, mud weight and pre-recorded data of a new sheet. A blank value leaves the well's,
- * and an unchanged one keeps its age.
+ * Returns the well with the depth, mud weight and pre-recorded data of a sheet, apart from its slow rate. A blank value
+ * leaves the well's, and an unchanged one keeps its age.
  */
 export function mergeSheetInputs(well: Well, sheet: KillSheetContent, recordedAt: string): Well {
   const { snapshot, pumpId, lotEmw, chokeLineId, chokeLineLength, surfaceLineVolume, activePitVolume } = sheet;
   const isNewLeakOffTest = lotEmw !== undefined && lotEmw !== resolveLotEmw(well);
-  const updatedWell: Well = {
+  return {
     ...well,
     ...snapshot,
     pumpId: well.pumpId ?? pumpId,
@@ -44,7 +26,6 @@ export function mergeSheetInputs(well: Well, sheet: KillSheetContent, recordedAt
     surfaceLineVolume: surfaceLineVolume ?? well.surfaceLineVolume,
     activePitVolume: activePitVolume ?? well.activePitVolume,
   };
-  return mergeSlowRate(updatedWell, sheet, recordedAt);
 }
 
 /** Returns whether `sheet` differs from `oldSheet` in a value that the well also holds. */
@@ -60,6 +41,7 @@ export function mergeSheetEdits(
   well: Well,
   oldSheet: KillSheetContent,
   sheet: KillSheetContent,
+  filledRate: Partial<SlowRateReading>,
   recordedAt: string,
 ): Well {
   const wellRate = listPumpRates(well, oldSheet.pumpId).find(
@@ -68,30 +50,9 @@ export function mergeSheetEdits(
   const wellValues = { ...well, ...wellRate, lotEmw: resolveLotEmw(well) };
   const divergedNames = PRE_KICK_NAMES.filter((name) => wellValues[name] !== oldSheet[name]);
   const blankValues = Object.fromEntries(divergedNames.map((name) => [name, undefined]));
-  const { mdBit } = sheet.snapshot;
   const { mudWeight } = well.mudWeight === oldSheet.snapshot.mudWeight ? sheet.snapshot : well;
 
-  // A rate that was typed on this sheet was recorded at the depth and mud weight that the edit corrects.
-  const oldRate = findRecordedSlowRate(well, oldSheet);
-  const slowRates = well.slowRates.map((rate) =>
-    rate === oldRate && Date.parse(rate.recordedAt) >= Date.parse(oldSheet.kickTime)
-      ? { ...rate, mdBit, mudWeight: sheet.snapshot.mudWeight }
-      : rate,
-  );
-  return mergeSheetInputs(
-    { ...well, slowRates },
-    { ...sheet, ...blankValues, snapshot: { ...sheet.snapshot, mudWeight } },
-    recordedAt,
-  );
-}
-
-/** A failed save can be retried much later. By then, the form's values must not replace a newer edit of the well. */
-export function updateWellIfUnchanged(
-  { id, updatedAt }: Well,
-  editWell: (well: Well, currentTime: string) => Well,
-): RecordUpdate {
-  return (records, context) =>
-    records.wells.some((well) => well.id === id && well.updatedAt === updatedAt)
-      ? updateWell(id, (well) => editWell(well, context.currentTime))(records, context)
-      : {};
+  const edits = { ...sheet, ...blankValues };
+  const mergedWell = mergeSheetInputs(well, { ...edits, snapshot: { ...sheet.snapshot, mudWeight } }, recordedAt);
+  return mergeSlowRateEdit(correctRateConditions(mergedWell, oldSheet, sheet), oldSheet, edits, filledRate);
 }

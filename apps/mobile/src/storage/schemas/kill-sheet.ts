@@ -19,6 +19,13 @@ export const storedResultsSchema = z.object({
   schedule: z.array(z.object({ strokes: optionalNumberSchema, pressure: z.number() })).optional(),
 });
 
+const ratePressuresShape = { scrPressure: positiveSchema.optional(), chokeLineFriction: nonNegativeSchema.optional() };
+
+/** The sheet's inputs that follow a later correction of the well's pre-recorded data. */
+export const preKickValuesSchema = z
+  .object({ ...ratePressuresShape, ...surfaceSystemShape })
+  .omit({ activePitVolume: true });
+
 /** Values are in the unit system of `snapshot`. */
 export const killSheetSchema = z.object({
   id: idSchema,
@@ -29,10 +36,9 @@ export const killSheetSchema = z.object({
   sidpp: nonNegativeSchema,
   sicp: nonNegativeSchema.optional(),
   pitGain: nonNegativeSchema.optional(),
-  scrPressure: positiveSchema.optional(),
   scrSpm: positiveSchema.optional(),
-  chokeLineFriction: nonNegativeSchema.optional(),
   lotEmw: positiveSchema.optional(),
+  ...ratePressuresShape,
   ...surfaceSystemShape,
   kickTime: isoTimeSchema,
   /** The well as the sheet calculates it, with the mud weight at shut-in. */
@@ -41,6 +47,8 @@ export const killSheetSchema = z.object({
   wellMudWeight: positiveSchema,
   /** The same for the well's LOT. Undefined if the well had none. */
   wellLotEmw: positiveSchema.optional(),
+  /** The same for its other pre-recorded data. If undefined, the sheet's own values stand in. */
+  wellPreKickValues: preKickValuesSchema.optional(),
   /** Why the slow rate was old when the sheet was last calculated. */
   slowRateExpiryCause: z.enum(SLOW_RATE_EXPIRY_CAUSES).optional(),
   /** The sheet with a log that this one replaces. */
@@ -50,3 +58,4 @@ export const killSheetSchema = z.object({
 });
 
 export type KillSheet = Readonly<z.infer<typeof killSheetSchema>>;
+export type PreKickValues = Readonly<z.infer<typeof preKickValuesSchema>>;

@@ -12,6 +12,8 @@ export const wellRecordSchema = wellModelSchema.omit({ holeSections: true, strin
   /** Undefined until the value changes from the one at `createdAt`. */
   depthUpdatedAt: isoTimeSchema.optional(),
   mudWeightUpdatedAt: isoTimeSchema.optional(),
+  chokeLineUpdatedAt: isoTimeSchema.optional(),
+  surfaceVolumesUpdatedAt: isoTimeSchema.optional(),
   /** The pump and rate for normal circulation. */
   pumpId: idSchema.optional(),
   spm: positiveSchema.optional(),

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
+import { addCompletedKill } from "../../../../../../dev/scenarios/completed-kill";
 import {
   addPreparedWell,
   addSampleKillSheet,
@@ -8,6 +9,7 @@ import {
   fillFields,
   getField,
   getFigureText,
+  HOUR_MILLISECONDS,
   navigateTo,
   pressControl,
   renderApp,
@@ -17,6 +19,11 @@ import { recordSlowRate } from "../../../state/pre-kick-data";
 import { updateWell } from "../../../state/wells";
 
 const KICK_URL = "/wells/vertical/kick";
+
+function addSlowRate(scrSpm, scrPressure) {
+  const reading = { pumpId: "pump-1", outputPerStroke: 0.1, scrSpm, scrPressure };
+  return updateWell("vertical", (well, { currentTime }) => recordSlowRate(well, reading, currentTime));
+}
 
 function getFocusedField() {
   const focusedLabel = TextInput.prototype.focus.mock.contexts.at(-1)?.props["aria-label"];
@@ -78,6 +85,25 @@ test("marks a slow rate older than 12 hours", async () => {
   expect(screen.getByText("Old: taken 4 days ago")).toBeOnTheScreen();
 });
 
+test.each([/^Bit depth/, /^Mud weight/])("marks %s as old after 12 hours", async (name) => {
+  await renderApp("/wells/horizontal/kick", [addPreparedWell("horizontal")]);
+
+  expect(screen.getByRole("button", { name })).toHaveTextContent(/Old: updated 4 days ago/);
+});
+
+test.each([
+  [{ surfaceLineVolume: 12 }, /Updated 9 hours ago/, /Updated just now/],
+  [{ chokeLineId: 3 }, /Updated just now/, /Optional/],
+])("shows the ages of the choke line and surface volumes after %j", async (changes, chokeLineText, volumesText) => {
+  await renderApp("/wells/subsea/kick", [
+    addPreparedWell("subsea"),
+    updateWell("subsea", (well) => ({ ...well, ...changes })),
+  ]);
+
+  expect(screen.getByRole("button", { name: /^Choke line/ })).toHaveTextContent(chokeLineText);
+  expect(screen.getByRole("button", { name: /^Surface volumes/ })).toHaveTextContent(volumesText);
+});
+
 test("keeps the age of a slow rate that is used unchanged", async () => {
   const { store } = await renderApp("/wells/horizontal/kick", [addPreparedWell("horizontal")]);
   const [{ slowRates }] = store.readRecords("wells");
@@ -119,16 +145,68 @@ test("saves a depth updated on a new sheet to the well too", async () => {
 });
 
 test("fills the pressure of another recorded rate", async () => {
-  const reading = { pumpId: "pump-1", outputPerStroke: 0.1, scrSpm: 40, scrPressure: 900 };
-  await renderApp(KICK_URL, [
-    addPreparedWell("vertical"),
-    updateWell("vertical", (well, { currentTime }) => recordSlowRate(well, reading, currentTime)),
-  ]);
+  await renderApp(KICK_URL, [addPreparedWell("vertical"), addSlowRate(40, 900)]);
   await pressControl(/^Slow rate/);
 
   await pressControl("40 SPM", "radio");
 
   expect(getField("Slow rate pressure")).toHaveDisplayValue("900");
+});
+
+test("keeps a rate at another SPM whose pressure is typed", async () => {
+  const { store } = await renderApp(KICK_URL, [addPreparedWell("vertical"), addSlowRate(35, 750)]);
+  await pressControl(/^Slow rate/);
+
+  await fillFields({ SIDPP: "520", "Slow rate pressure": "750" });
+  await pressControl("Calculate");
+
+  expect(store.readRecords("wells")[0].slowRates).toMatchObject([
+    { scrSpm: 35, scrPressure: 750 },
+    { scrSpm: 30, scrPressure: 750 },
+  ]);
+});
+
+describe("a second kick after a kill to 11.0 ppg", () => {
+  async function enterSecondKick() {
+    const { store } = await renderApp(KICK_URL, [addCompletedKill()]);
+    await fillFields({ SIDPP: "260" });
+    return store;
+  }
+
+  test("has no kill mud weight until the mud in the well is chosen", async () => {
+    await enterSecondKick();
+
+    expect(getFigureText("Kill mud weight")).toBe("Needs mud weight");
+  });
+
+  test("is not calculated until the mud in the well is chosen", async () => {
+    const store = await enterSecondKick();
+
+    await pressControl("Calculate");
+
+    expect(screen.getByText("Enter mud weight")).toBeOnTheScreen();
+    expect(store.writtenKeys).toEqual([]);
+  });
+
+  test("is calculated on the kill mud after one tap", async () => {
+    await enterSecondKick();
+
+    await pressControl("Use 11.0 ppg");
+    await pressControl("Calculate");
+
+    // 11 + 260 / (0.052 * 10000), and (14.2 - 11) * 0.052 * 6500
+    expect(["Kill mud weight", "MAASP"].map(getFigureText)).toEqual(["11.5 ppg", "1081 psi"]);
+  });
+
+  test("settles the well's mud weight when the original mud is chosen", async () => {
+    await enterSecondKick();
+    await pressControl("Keep 10.0 ppg");
+    await pressControl("Calculate");
+
+    await navigateTo("/wells/vertical/kill-sheets");
+
+    expect(screen.getByText("Ready for a kick")).toBeOnTheScreen();
+  });
 });
 
 describe("a changed SPM", () => {
@@ -317,4 +395,102 @@ describe("editing a saved sheet", () => {
     expect(getFigureText("ICP")).toBe("1110 psi");
     expect(store.readRecords("wells")[0].slowRates).toMatchObject([{ scrPressure: 600 }]);
   });
+});
+
+describe("editing the slow rate of an old sheet, on a well that is weighted up", () => {
+  async function editSlowRate(textsByLabel, ...laterUpdates) {
+    const { store, clock } = await renderApp("/kill-sheets/vertical/edit", [
+      addPreparedWell("vertical", { mudWeight: 11 }),
+      addSampleKillSheet("vertical", { wellMudWeight: 11, kickTime: "2027-01-09T02:00:00.000Z" }),
+      ...laterUpdates,
+    ]);
+    clock.timestamp += 48 * HOUR_MILLISECONDS;
+    await pressControl(/^Slow rate/);
+    await fillFields(textsByLabel);
+    await pressControl("Calculate");
+    return store.readRecords("wells")[0].slowRates;
+  }
+
+  test("keeps the time of a corrected rate, with the sheet's mud weight", async () => {
+    const slowRates = await editSlowRate({ "Slow rate pressure": "610" });
+
+    expect(slowRates).toMatchObject([{ scrPressure: 610, mudWeight: 10, recordedAt: "2027-01-09T01:12:00.000Z" }]);
+  });
+
+  test("records another rate at the kick time, with the sheet's mud weight", async () => {
+    const slowRates = await editSlowRate({ "Slow rate pressure": "900", "Slow rate": "40" });
+
+    expect(slowRates.at(-1)).toMatchObject({ scrSpm: 40, mudWeight: 10, recordedAt: "2027-01-09T02:00:00.000Z" });
+  });
+
+  test("does not replace a rate that was taken after the kick", async () => {
+    const slowRates = await editSlowRate({ "Slow rate pressure": "900", "Slow rate": "40" }, addSlowRate(40, 990));
+
+    expect(slowRates.at(-1)).toMatchObject({ scrSpm: 40, scrPressure: 990, mudWeight: 11 });
+  });
+});
+
+describe("a draft whose edit cannot be written", () => {
+  async function editDraft() {
+    const { store } = await renderApp("/kill-sheets/vertical", [
+      addPreparedWell("vertical"),
+      addSampleKillSheet("vertical"),
+      updateWell("vertical", (well) => ({ ...well, tvdBit: 9000, surveyStations: [{ md: 7000, tvd: 7000 }] })),
+    ]);
+    store.failAllWrites();
+    await pressControl("Edit");
+    await fillFields({ SICP: "730" });
+    await pressControl("Calculate");
+    return store;
+  }
+
+  test("stays a draft", async () => {
+    await editDraft();
+
+    expect(screen.getByText("Draft")).toBeOnTheScreen();
+  });
+
+  test("does not return the well to its old geometry on the next edit", async () => {
+    const store = await editDraft();
+    store.allowWrites();
+    await pressControl("Edit");
+    await pressControl(/^Slow rate/);
+
+    await fillFields({ "Slow rate pressure": "610" });
+    await pressControl("Calculate");
+
+    expect(store.readRecords("wells")).toMatchObject([{ tvdBit: 9000, surveyStations: [{ md: 7000 }] }]);
+  });
+});
+
+test("stores the typed mud weight of an unsaved sheet in the well with the sheet's next edit", async () => {
+  const { store } = await renderApp(KICK_URL, [addPreparedWell("vertical")]);
+  store.failAllWrites();
+  await pressControl(/^Mud weight/);
+  await fillFields({ SIDPP: "520", "Mud weight": "10.5" });
+  await pressControl("Calculate");
+  store.allowWrites();
+  await pressControl("Edit");
+
+  await fillFields({ SICP: "720" });
+  await pressControl("Calculate");
+
+  expect(store.readRecords("wells")).toMatchObject([{ mudWeight: 10.5 }]);
+});
+
+test("keeps a pressure typed on a draft for another recorded rate when it is recalculated", async () => {
+  await renderApp("/kill-sheets/vertical", [
+    addPreparedWell("vertical", { tvdBit: 9950 }),
+    addSampleKillSheet("vertical"),
+    addSlowRate(40, 900),
+  ]);
+  await pressControl("Edit");
+  await pressControl(/^Slow rate/);
+  await fillFields({ "Slow rate pressure": "920", "Slow rate": "40" });
+  await pressControl("Calculate");
+
+  await pressControl("Recalculate");
+  await pressControl("Recalculate");
+
+  expect(getFigureText("ICP")).toBe("1440 psi");
 });

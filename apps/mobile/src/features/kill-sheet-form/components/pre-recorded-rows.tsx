@@ -9,6 +9,7 @@ import { BitDepthRow } from "../../geometry";
 import { ChokeLineValue, SurfaceVolumesValue } from "../../pre-kick";
 import type { FieldGroupName } from "../kill-sheet-form";
 import type { ControllerProps } from "../use-kill-sheet-form-controller";
+import { describeValueAge, type ValueAge, type ValueGroupName } from "../value-ages";
 import { KickTimeRow } from "./kick-time-row";
 import { ReviewRow } from "./review-row";
 import { SlowRateRow } from "./slow-rate-row";
@@ -18,14 +19,14 @@ interface PreRecordedRowsProps extends ControllerProps {
 }
 
 export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRowsProps): ReactElement {
-  const { form, well, sheet, updateSelections } = controller;
+  const { form, well, sheet, pumpedKillMud, updateSelections } = controller;
   const { snapshot } = sheet;
   const { unitSystem } = snapshot;
   const { formatText } = useQuantityFormatter(unitSystem);
   const currentTimestamp = useCurrentTimestamp();
 
-  function describeAge(isWellValue: boolean, updatedAt: string | undefined): string {
-    return isWellValue ? `Updated ${formatAge(updatedAt ?? well.createdAt, currentTimestamp)}` : "At shut-in";
+  function describeAge(groupName: ValueGroupName): ValueAge | undefined {
+    return describeValueAge(groupName, sheet, well, currentTimestamp);
   }
 
   const shoeText = `Shoe at ${formatText(snapshot.shoeTvd, "length", "entered")} TVD`;
@@ -35,22 +36,21 @@ export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRow
         <BitDepthRow
           well={snapshot}
           title="Bit depth"
-          description={describeAge(
-            snapshot.mdBit === well.mdBit && snapshot.tvdBit === well.tvdBit,
-            well.depthUpdatedAt,
-          )}
+          {...describeAge("depth")}
           onUpdate={(updatedSnapshot) => {
             updateSelections({ snapshot: updatedSnapshot });
             return true;
           }}
         />
-        <ReviewRow
-          title="Mud weight"
-          description={describeAge(snapshot.mudWeight === well.mudWeight, well.mudWeightUpdatedAt)}
-          value={<QuantityValue value={snapshot.mudWeight} quantity="density" unitSystem={unitSystem} />}
-        >
-          {(wasTapped) => <FieldRow form={form} names={["mudWeight"]} hasAutoFocus={wasTapped} />}
-        </ReviewRow>
+        {!pumpedKillMud && (
+          <ReviewRow
+            title="Mud weight"
+            {...describeAge("mudWeight")}
+            value={<QuantityValue value={snapshot.mudWeight} quantity="density" unitSystem={unitSystem} />}
+          >
+            {(wasTapped) => <FieldRow form={form} names={["mudWeight"]} hasAutoFocus={wasTapped} />}
+          </ReviewRow>
+        )}
         <SlowRateRow
           controller={controller}
           isInitiallyOpen={incompleteGroups.includes("slowRate")}
@@ -76,7 +76,7 @@ export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRow
         {snapshot.bopType === "subsea" && (
           <ReviewRow
             title="Choke line"
-            description="For the strokes to surface"
+            description={describeAge("chokeLine")?.description ?? "For the strokes to surface"}
             isInitiallyOpen={incompleteGroups.includes("chokeLine")}
             value={<ChokeLineValue input={sheet} unitSystem={unitSystem} />}
           >
@@ -87,7 +87,7 @@ export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRow
         )}
         <ReviewRow
           title="Surface volumes"
-          description="Optional"
+          description={describeAge("surfaceVolumes")?.description ?? "Optional"}
           value={<SurfaceVolumesValue input={sheet} unitSystem={unitSystem} />}
         >
           {(wasTapped) => (

@@ -1,11 +1,11 @@
-import type { SnapshotChange } from "@standpipe/engine";
+import { listSnapshotChanges } from "@standpipe/engine";
 import { Button, Caption, SegmentedControl, Sheet, Text } from "@standpipe/ui";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { RouteKillSheet } from "../../../components/kill-sheet-scope";
 import { useCollection } from "../../../state/app-store-context";
-import { rebaseKillSheet } from "../../../state/kill-sheets";
+import { rebaseKillSheet, resolveSheetWell } from "../../../state/kill-sheets";
 import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
 import { useKillSheetActions } from "../../../state/use-kill-sheet-actions";
 import { useQuantityFormatter } from "../../../state/use-settings";
@@ -16,10 +16,9 @@ interface RecalculateSheetProps {
   readonly onClose: () => void;
 }
 
-export function RecalculateSheet({
-  routeSheet: { sheet, well, changes, log },
-  onClose,
-}: RecalculateSheetProps): ReactElement {
+export function RecalculateSheet({ routeSheet, onClose }: RecalculateSheetProps): ReactElement {
+  const { sheet, changes, log } = routeSheet;
+  const well = resolveSheetWell(routeSheet, routeSheet.well);
   const pumps = useCollection("pumps");
   const formatter = useQuantityFormatter(well.unitSystem);
   const { commitSheet } = useKillSheetActions();
@@ -34,14 +33,12 @@ export function RecalculateSheet({
     mudWeightSource === "well" ? well.mudWeight : shutInMudWeight,
     currentTimestamp,
   );
-  // The sheet's LOT can differ from the one that the well had, and it is the sheet's that is replaced.
-  const listedChanges: readonly SnapshotChange[] =
-    content.lotEmw === sheet.lotEmw
-      ? changes
-      : [
-          ...changes.filter(({ property }) => property !== "lotEmw"),
-          { kind: "value", property: "lotEmw", oldValue: sheet.lotEmw, newValue: content.lotEmw },
-        ];
+  // An input of the sheet can differ from the one that the well had, and it is the sheet's that is replaced.
+  const inputChanges = listSnapshotChanges({ ...sheet, ...sheet.snapshot }, { ...content, ...sheet.snapshot });
+  const listedChanges = [
+    ...changes.filter(({ property }) => inputChanges.every((inputChange) => inputChange.property !== property)),
+    ...inputChanges,
+  ];
 
   function handleRecalculate(): void {
     const calculatedSheet = commitSheet(content);

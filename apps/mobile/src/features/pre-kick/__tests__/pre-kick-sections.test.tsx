@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { addCompletedKill } from "../../../../../../dev/scenarios/completed-kill";
 import {
   addPreparedWell,
   addUnpreparedWell,
   fillFields,
   getFigureText,
   getPrintedText,
+  navigateTo,
   pressControl,
   renderApp,
 } from "../../../../test";
@@ -26,6 +28,65 @@ test("lists what a subsea well still lacks", async () => {
       "A full kill sheet needs a pump, a slow rate, choke line friction, the LOT/FIT and the choke line.",
     ),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ["a choke line that reaches the BOP", { waterDepth: 7000 }],
+  ["a shoe depth that matches the casing", { shoeMd: 12_500, shoeTvd: 12_500 }],
+])("is not ready without %s", async (expectedText, overrides) => {
+  await renderApp("/wells/subsea/kill-sheets", [addPreparedWell("subsea", overrides)]);
+
+  expect(screen.getByText(`A full kill sheet needs ${expectedText}.`)).toBeOnTheScreen();
+});
+
+describe("after a kill to 11.0 ppg", () => {
+  test("is not ready while the well has its old mud weight", async () => {
+    await renderApp(TAB_URL, [addCompletedKill()]);
+
+    expect(screen.getByText("Which mud is in the well?")).toBeOnTheScreen();
+    expect(screen.queryByText("Ready for a kick")).toBeNull();
+  });
+
+  test.each([
+    ["Keep 10.0 ppg", "Ready for a kick"],
+    ["Use 11.0 ppg", "A full kill sheet needs a current slow rate."],
+  ])("%s settles the mud weight", async (label, expectedText) => {
+    await renderApp(TAB_URL, [addCompletedKill()]);
+
+    await pressControl(label);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe("a slow rate that is corrected after the kick", () => {
+  async function openRecalculation() {
+    const { store } = await renderApp("/wells/subsea/kick", [addPreparedWell("subsea", { slowRates: [] })]);
+    await fillFields({ SIDPP: "450", "Slow rate pressure": "250", "Slow rate": "35", "Choke line friction": "50" });
+    await pressControl("Calculate");
+    await navigateTo("/wells/subsea/kill-sheets");
+    await pressControl(/^Pump 2/);
+    await fillFields({ "Slow rate pressure": "520", "Choke line friction": "150" });
+    await pressControl("Save as taken now");
+    await navigateTo(`/kill-sheets/${store.readRecords("killsheets")[0].id}`);
+    await pressControl("Recalculate");
+  }
+
+  test("is listed by Recalculate", async () => {
+    await openRecalculation();
+
+    expect(screen.getByText("250 psi → 520 psi")).toBeOnTheScreen();
+    expect(screen.getByText("50 psi → 150 psi")).toBeOnTheScreen();
+  });
+
+  test("gives a current sheet with the corrected ICP", async () => {
+    await openRecalculation();
+
+    await pressControl("Recalculate");
+
+    expect(getFigureText("ICP")).toBe("970 psi");
+    expect(screen.queryByText("Draft")).toBeNull();
+  });
 });
 
 test("refuses a fourth slow rate for one pump", async () => {
