@@ -102,5 +102,5 @@ test("a converted leak-off density is prefilled rounded down", async () => {
   await pressControl(/^LOT/);
 
   // 13.9 ppg is 1.6656 sg.
-  expect(screen.getByLabelText("LOT/FIT mud weight")).toHaveDisplayValue("1.66");
+  expect(screen.getByLabelText("LOT/FIT mud weight")).toHaveDisplayValue("1.665");
 });

@@ -38,8 +38,13 @@ const EXTRA_ENTERED_DECIMALS = { sameUnit: 4, converted: 2 } as const;
 const MAXIMUM_ENTERED_DECIMALS = 7;
 /** The error that a small difference of large depths can have. */
 const ABSOLUTE_FLOATING_POINT_ERROR = 1e-10;
-/** 0.1 ppg is too coarse for a converted density: 1260 kg/m³ is 10.52 ppg. */
-const CONVERTED_PPG_DECIMALS = 2;
+/** 0.1 ppg and 0.01 sg are too coarse for a converted density: 1260 kg/m³ is 10.52 ppg, and 12.2 ppg is 1.462 sg. */
+const CONVERTED_DENSITY_DECIMALS = new Map<Unit, number>([
+  [UNITS.poundPerGallon, 2],
+  [UNITS.specificGravity, 3],
+]);
+/** Whole feet often convert to exactly three places (17880 ft is 5449.824 m), which were not typed. */
+const WHOLE_FEET_MAXIMUM_DECIMALS = 2;
 
 /** Returns the least number of decimal places that represents `value`, or undefined if it exceeds `maximum`. */
 function findExactDecimals(value: number, maximum: number): number | undefined {
@@ -64,7 +69,7 @@ export function createQuantityFormatter(unitSystem: UnitSystem, display: Display
     return convertUnit(value, recordUnits[quantity], display.units[quantity]);
   }
 
-  function selectDecimals(displayValue: number, quantity: Quantity, rounding: DisplayRounding): number {
+  function selectDecimals(value: number, quantity: Quantity, rounding: DisplayRounding): number {
     const unit = display.units[quantity];
     const resultDecimals = getResultDecimals(unit, display.decimals);
     // The engine has already rounded a kill mud weight or a leak-off density, or left it as entered (10.25 ppg).
@@ -72,22 +77,21 @@ export function createQuantityFormatter(unitSystem: UnitSystem, display: Display
     if (!keepsDigits) return resultDecimals;
 
     const isConverted = unit.siFactor !== recordUnits[quantity].siFactor;
+    const isWholeFeet = recordUnits[quantity] === UNITS.foot && Number.isInteger(value);
     const exactDecimals = findExactDecimals(
-      displayValue,
+      convertToDisplay(value, quantity),
       Math.min(
         unit.decimals + EXTRA_ENTERED_DECIMALS[isConverted ? "converted" : "sameUnit"],
-        MAXIMUM_ENTERED_DECIMALS,
+        isWholeFeet ? WHOLE_FEET_MAXIMUM_DECIMALS : MAXIMUM_ENTERED_DECIMALS,
       ),
     );
-    if (exactDecimals === undefined) {
-      return unit === UNITS.poundPerGallon ? Math.max(resultDecimals, CONVERTED_PPG_DECIMALS) : resultDecimals;
-    }
+    if (exactDecimals === undefined) return Math.max(resultDecimals, CONVERTED_DENSITY_DECIMALS.get(unit) ?? 0);
     return ZERO_PADDED_QUANTITIES.includes(quantity) ? Math.max(exactDecimals, resultDecimals) : exactDecimals;
   }
 
   function formatQuantity(value: number, quantity: Quantity, rounding: DisplayRounding = "nearest"): FormattedQuantity {
     const displayValue = convertToDisplay(value, quantity);
-    const decimals = selectDecimals(displayValue, quantity, rounding);
+    const decimals = selectDecimals(value, quantity, rounding);
     const roundedValue = roundToStep(displayValue, 10 ** -decimals, rounding === "entered" ? "nearest" : rounding);
     return { value: roundedValue.toFixed(decimals), unit: display.units[quantity].symbol };
   }

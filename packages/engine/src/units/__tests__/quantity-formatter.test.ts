@@ -77,6 +77,14 @@ describe("entered values", () => {
     expect(createFormatter("metric").formatText(180.3 + 2538.3, "length", "entered")).toBe("2718.6 m");
   });
 
+  test("rounds whole feet that convert to three places", () => {
+    expect(createFormatter("field", "metric").formatText(17_880, "length", "entered")).toBe("5449.8 m");
+  });
+
+  test("keeps three places that were typed in metres on a field well", () => {
+    expect(createFormatter("field", "metric").formatText(9.145 / 0.3048, "length", "entered")).toBe("9.145 m");
+  });
+
   test("shows 10 ppg as 1198 kg/m³", () => {
     expect(createFormatter("field", "metric").formatText(10, "density", "entered")).toBe("1198 kg/m³");
   });
@@ -86,7 +94,7 @@ describe("safe-side rounding", () => {
   test.each([
     ["metric", "field", 1260, "10.52 ppg"],
     ["field", "metric", 11, "1319 kg/m³"],
-    ["field", "northSea", 12.2, "1.47 sg"],
+    ["field", "northSea", 12.2, "1.462 sg"],
     ["metric", "northSea", 1600, "1.60 sg"],
   ])("rounds a %s kill mud weight up in %s units: %d is %s", (unitSystem, presetName, kmw, expectedText) => {
     expect(createFormatter(unitSystem, presetName).formatText(kmw, "density", "up")).toBe(expectedText);
