@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A phone draws no focus ring. A focused field has its own border. */
+      input,
+      [role="alertdialog"] {
+        outline: none;
+      }
     </style>
     <script>
       // A browser scrolls even a clipped container to a focused field, such as one in an opening sheet. A phone does not.

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { fillFields, getField, pressControl, renderApp, selectOption } from ".";
+import { addPreparedWell, fillFields, getField, pressControl, renderApp, selectOption } from ".";
 
 AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
 
@@ -26,6 +26,23 @@ test("an open sheet hides the screen behind it", async () => {
   await pressControl("Add pump");
 
   expect(screen.queryByText("No pumps yet")).toBeNull();
+});
+
+test("a second sheet hides the sheet below it", async () => {
+  await renderApp("/wells/vertical/geometry", [addPreparedWell("vertical")]);
+  await pressControl(/^Collars/);
+
+  await pressControl(/^Pick/);
+
+  expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+});
+
+test("a figure's note is read with it", async () => {
+  await renderApp("/quick-volume");
+
+  await fillFields({ "Hole ID": "8.5", Length: "1000", "Pipe OD": "5", "Pipe ID": "4.276" });
+
+  expect(screen.getByRole("button", { name: /^Total volume/ })).toHaveAccessibilityValue({ text: "Annulus and pipe" });
 });
 
 test("a field's error is announced", async () => {

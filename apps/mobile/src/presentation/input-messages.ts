@@ -16,7 +16,7 @@ export function describeDecimalInputError(error: DecimalInputError, { label, uni
     case "improperFraction":
       return {
         title: `Check the fraction in ${uncapitalizeLabel(label)}`,
-        detail: "Leave a space before it, as in 8 1/2.",
+        detail: "Type 8.5, or leave a space, as in 8 1/2.",
       };
     case "ambiguousSeparator": {
       const { groupedValue, decimalValue } = error;

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from "react";
+import { AppState } from "react-native";
 import type { RecordUpdate } from "./record-update";
 import { useRecordUpdates } from "./use-record-updates";
 
@@ -11,13 +12,20 @@ interface PendingSave {
 
 /**
  * For values that are saved as they are typed. The returned function replaces the pending update, which is saved
- * when typing pauses or the component unmounts. Undefined cancels it.
+ * when typing pauses, the app is left or the component unmounts. Undefined cancels it.
  */
 export function useDebouncedSave(): (update: RecordUpdate | undefined) => void {
   const { saveUpdate } = useRecordUpdates();
   const pendingSaveRef = useRef<PendingSave>(undefined);
 
-  useEffect(() => () => pendingSaveRef.current?.flush(), []);
+  useEffect(() => {
+    const flushPendingSave = (): void => pendingSaveRef.current?.flush();
+    const subscription = AppState.addEventListener("change", flushPendingSave);
+    return () => {
+      subscription.remove();
+      flushPendingSave();
+    };
+  }, []);
 
   function cancelPendingSave(): void {
     clearTimeout(pendingSaveRef.current?.timeout);

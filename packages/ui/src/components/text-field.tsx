@@ -1,6 +1,15 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { use, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from "react";
+import { Keyboard, TextInput, View, type TextInputProps } from "react-native";
 import { withUniwind } from "uniwind";
 import { IsInSheetContext } from "../overlays/sheet";
 import { useThemeColors } from "../theme/theme-colors";
@@ -13,6 +22,9 @@ const SheetTextInput = withUniwind(BottomSheetTextInput) as unknown as typeof Te
 /** A number with more characters uses a smaller font, so that it stays whole in a narrow field. */
 const LARGE_FONT_MAXIMUM_LENGTH = 5;
 
+// On Android, a drag that starts on a right-aligned input does not scroll the page.
+const NUMERIC_INPUT_CLASSES = "py-0 pr-1 pl-2 text-right android:text-left";
+
 export interface TextFieldHandle {
   readonly focus: () => void;
 }
@@ -21,11 +33,12 @@ interface TextFieldProps extends Omit<TextInputProps, "onBlur" | "onFocus"> {
   /** Names the input for screen readers. */
   readonly label: string;
   readonly value: string;
-  /** Makes the field numeric: right-aligned, with the decimal keypad, and selected on focus. */
+  /** Makes the field numeric: with the decimal keypad, and selected on focus. */
   readonly unit?: string;
   readonly icon?: IconName;
   readonly isInvalid?: boolean;
   readonly ref?: Ref<TextFieldHandle>;
+  /** Also called when the keyboard closes. */
   readonly onBlur?: () => void;
 }
 
@@ -56,12 +69,22 @@ export function TextField({
     if (needsSelection) inputRef.current?.focus();
   }, [needsSelection]);
 
+  // On Android, Back hides the keyboard and leaves the field focused.
+  const handleKeyboardHide = useEffectEvent(() => onBlur?.());
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = Keyboard.addListener("keyboardDidHide", handleKeyboardHide);
+    return () => subscription.remove();
+  }, [isFocused]);
+
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const isNumeric = unit !== undefined;
   const sizeClass = isNumeric && value.length <= LARGE_FONT_MAXIMUM_LENGTH ? "text-field" : "text-field-compact";
 
   return (
     <View
+      // Android selects the text again when the focused input moves within its native parent, so a digit would be lost.
+      collapsable={false}
       className={`flex-row items-center rounded-input border-2 ${icon ? "pl-2" : ""} ${getBorderClasses(isInvalid, isFocused)}`}
     >
       {icon && <Icon name={icon} />}
@@ -70,7 +93,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={unit}
         value={value}
-        className={`min-h-12 min-w-12 flex-1 font-body-semibold text-foreground web:outline-none ${sizeClass} ${isNumeric ? "py-0 pr-1 pl-2 text-right" : "px-3 py-2"}`}
+        className={`min-h-12 min-w-12 flex-1 font-body-semibold text-foreground ${sizeClass} ${isNumeric ? NUMERIC_INPUT_CLASSES : "px-3 py-2"}`}
         keyboardType={isNumeric ? "decimal-pad" : "default"}
         selectTextOnFocus={isNumeric}
         autoFocus={autoFocus && !needsSelection}

@@ -64,7 +64,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
           <AlertDialog.Backdrop aria-hidden tabIndex={-1} className="absolute inset-0 bg-backdrop" />
           <AlertDialog.Content
             aria-label={pending.title}
-            className="max-h-full w-full max-w-96 gap-4 rounded-sheet bg-card p-6 web:outline-none"
+            className="max-h-full w-full max-w-96 gap-4 rounded-sheet bg-card p-6"
           >
             <AlertDialog.Body>
               <Text role="heading" variant="sheetTitle" className="pb-2">

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import {
   createContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -12,28 +13,36 @@ import { View } from "react-native";
 import { useIsScreenReaderEnabled } from "../use-is-screen-reader-enabled";
 import { useRequiredContext } from "../use-required-context";
 
-const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(undefined);
+interface SheetStack {
+  /** The only sheet that a screen reader can reach. Undefined without a screen reader, or without an open sheet. */
+  readonly accessibleSheetId: string | undefined;
+  readonly setSheetIds: Dispatch<SetStateAction<readonly string[]>>;
+}
+
+const SheetStackContext = createContext<SheetStack | undefined>(undefined);
 
 /** Renders the open sheets above its children, and meanwhile hides the children from a screen reader. */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
+  const accessibleSheetId = useIsScreenReaderEnabled() ? sheetIds.at(-1) : undefined;
   return (
-    <SetOpenSheetCountContext value={setOpenSheetCount}>
+    <SheetStackContext value={{ accessibleSheetId, setSheetIds }}>
       <BottomSheetModalProvider>
-        <View collapsable={false} aria-hidden={isScreenReaderEnabled && openSheetCount > 0} className="flex-1">
+        <View collapsable={false} aria-hidden={accessibleSheetId !== undefined} className="flex-1">
           {children}
         </View>
       </BottomSheetModalProvider>
-    </SetOpenSheetCountContext>
+    </SheetStackContext>
   );
 }
 
-/** Counts the calling component as an open sheet while it is mounted. */
-export function useSheetRegistration(): void {
-  const setOpenSheetCount = useRequiredContext(SetOpenSheetCountContext, "SheetHost");
+/** Registers the calling component as an open sheet. Returns whether a later sheet hides it from a screen reader. */
+export function useIsSheetCovered(): boolean {
+  const { accessibleSheetId, setSheetIds } = useRequiredContext(SheetStackContext, "SheetHost");
+  const sheetId = useId();
   useEffect(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
-  }, [setOpenSheetCount]);
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [setSheetIds, sheetId]);
+  return accessibleSheetId !== undefined && accessibleSheetId !== sheetId;
 }

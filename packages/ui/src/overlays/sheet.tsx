@@ -20,7 +20,7 @@ import { Text } from "../components/text";
 import { ContentColumn } from "../layout/content-column";
 import { SafeAreaSpacer } from "../layout/safe-area-spacer";
 import { DISCARD_CONFIRMATION, useConfirmation } from "./confirmation";
-import { useSheetRegistration } from "./sheet-host";
+import { useIsSheetCovered } from "./sheet-host";
 
 export const IsInSheetContext = createContext(false);
 
@@ -68,7 +68,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const requestConfirmation = useConfirmation();
-  useSheetRegistration();
+  const isCovered = useIsSheetCovered();
 
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -114,7 +114,14 @@ export function Sheet({
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-label={title} aria-modal onAccessibilityEscape={requestClose}>
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          aria-hidden={isCovered}
+          collapsable={false}
+          onAccessibilityEscape={requestClose}
+        >
           <ContentColumn className="gap-3 pb-3">
             <View className="-mr-3 -mb-2 flex-row items-center">
               <Text role="heading" variant="sheetTitle" className="flex-1">

@@ -48,6 +48,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
                 </Text>
                 {toast.detail !== undefined && <Text color="background">{toast.detail}</Text>}
               </View>
+              <Icon name="close" color="background" />
             </Pressable>
           </ContentColumn>
         </View>

@@ -1,5 +1,6 @@
 import { Button, IconButton, Sheet } from "@standpipe/ui";
 import type { PropsWithChildren, ReactElement } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { FieldDefinitions, FormValues } from "./field-definitions";
 import { useIsFormEdited, type AppForm } from "./use-app-form";
 
@@ -25,6 +26,7 @@ export function FormSheet<Fields extends FieldDefinitions>({
   children,
 }: PropsWithChildren<FormSheetProps<Fields>>): ReactElement {
   const isEdited = useIsFormEdited(form);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   async function closeOnSuccess(action: boolean | Promise<boolean>): Promise<boolean> {
     const isSuccessful = await action;
@@ -32,24 +34,33 @@ export function FormSheet<Fields extends FieldDefinitions>({
     return isSuccessful;
   }
 
+  function saveForm(): Promise<void> {
+    return form.submitValues((values) => closeOnSuccess(onSave(values)));
+  }
+
   return (
     <Sheet
       title={title}
       hasUnsavedChanges={isEdited}
       headerAction={
-        onDelete && (
-          <IconButton
-            icon="trash-can-outline"
-            label="Delete"
-            color="destructive"
-            onPress={() => closeOnSuccess(onDelete())}
-          />
+        // The keyboard can cover the button at the end of the form.
+        isKeyboardVisible ? (
+          <Button variant="link" label="Save" accessibilityLabel={saveLabel} className="px-2" onPress={saveForm} />
+        ) : (
+          onDelete && (
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete"
+              color="destructive"
+              onPress={() => closeOnSuccess(onDelete())}
+            />
+          )
         )
       }
       onClose={onClose}
     >
       {children}
-      <Button label={saveLabel} onPress={() => form.submitValues((values) => closeOnSuccess(onSave(values)))} />
+      <Button label={saveLabel} onPress={saveForm} />
     </Sheet>
   );
 }

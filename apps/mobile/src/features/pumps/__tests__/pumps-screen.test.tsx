@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
-import { addPreparedWell, fillFields, pressControl, renderApp } from "../../../../test";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { addPreparedWell, advanceTimers, fillFields, pressControl, renderApp } from "../../../../test";
 
 async function addPump(pumpType, fields) {
   const { store } = await renderApp("/pumps");
@@ -51,4 +52,27 @@ test("shows the empty state after the last pump is deleted", async () => {
   await pressControl("Delete");
 
   expect(screen.getByText("No pumps yet")).toBeOnTheScreen();
+});
+
+describe("with the keyboard open", () => {
+  const defaultImplementation = jest.mocked(useKeyboardState).getMockImplementation();
+  beforeEach(() => {
+    jest.mocked(useKeyboardState).mockImplementation((selectValue) => selectValue({ isVisible: true }));
+  });
+  afterEach(() => {
+    jest.mocked(useKeyboardState).mockImplementation(defaultImplementation);
+  });
+
+  test("saves from the top of the sheet", async () => {
+    await renderApp("/pumps");
+    await pressControl("Add pump");
+    await fillFields({ Liner: "7", "Stroke length": "12", Efficiency: "95" });
+    const saveButtons = screen.getAllByRole("button", { name: "Save" });
+
+    fireEvent.press(saveButtons[0]);
+    await advanceTimers();
+
+    expect(saveButtons).toHaveLength(2);
+    expect(screen.getByRole("button", { name: /^Pump 1/ })).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 import {
   addPreparedWell,
   addUnpreparedWell,
+  advanceTimers,
   fillFields,
   getField,
   getFigureText,
@@ -58,6 +60,28 @@ test("remembers the pump and the rate after a restart", async () => {
   expect(getField("Rate")).toHaveDisplayValue("80");
   // 168.03 bbl / 0.119 bbl per stroke
   expect(getFigureText("Surface to bit")).toBe("1412 stk, 17.7 min");
+});
+
+test("explains an invalid rate when the keyboard closes and the field keeps its focus", async () => {
+  await renderApp(VOLUMES_URL, [addPreparedWell("vertical")]);
+  fireEvent(getField("Rate"), "focus");
+  fireEvent.changeText(getField("Rate"), "201");
+
+  act(() => DeviceEventEmitter.emit("keyboardDidHide"));
+  await advanceTimers();
+
+  expect(screen.getByText("Rate must be from 1 to 200 SPM")).toBeOnTheScreen();
+});
+
+test("saves a typed rate at once when the app goes to the background", async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const { store } = await renderApp(VOLUMES_URL, [addPreparedWell("vertical")]);
+  await fillFields({ Rate: "80" });
+
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener("background")));
+  await advanceTimers();
+
+  expect(JSON.parse(await store.get("wells"))).toMatchObject([{ spm: 80 }]);
 });
 
 test("says that strokes need a pump", async () => {
