@@ -1,14 +1,14 @@
 import {
   createQuantityFormatter,
-  resolveUnits,
   type DisplaySettings,
   type QuantityFormatter,
   type UnitSystem,
 } from "@standpipe/engine";
-import { useMemo } from "react";
+import { useRequiredContext } from "@standpipe/ui";
+import { createContext, useMemo } from "react";
 import { type Settings } from "../storage/schemas/settings";
 import { useAppState } from "./app-store-context";
-import { getSettings, getUnitSelection } from "./settings";
+import { getSettings } from "./settings";
 
 export function useSettings(): Settings {
   return useAppState(({ records }) => getSettings(records));
@@ -21,9 +21,10 @@ export function useIsDisclaimerAccepted(): boolean {
   );
 }
 
+export const DisplaySettingsContext = createContext<DisplaySettings | undefined>(undefined);
+
 export function useDisplaySettings(): DisplaySettings {
-  const settings = useSettings();
-  return useMemo(() => ({ units: resolveUnits(getUnitSelection(settings)), decimals: settings.decimals }), [settings]);
+  return useRequiredContext(DisplaySettingsContext, "DisplaySettingsProvider");
 }
 
 /** Returns the formatter that shows values of `unitSystem` in the user's display units. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useContentWidth } from "../layout/content-column";
+import { Slot, SlotProvider } from "../layout/slot";
 import { ListCard } from "./card";
 import { MAXIMUM_FONT_SCALE, Text } from "./text";
 
@@ -32,10 +33,23 @@ interface DataTableProps {
 const ROW_CLASSES = "flex-row items-center gap-1 px-4 py-1.5";
 const NUMERIC_COLUMN_CLASSES = "flex-1 text-right";
 
-/** Narrower columns use smaller text, so that two numbers never read as one. */
-const MINIMUM_COLUMN_WIDTH = 84;
-const CELL_VARIANTS = { regular: "table", strong: "tableStrong" } as const;
-const COMPACT_CELL_VARIANTS = { regular: "caption", strong: "captionStrong" } as const;
+const CELL_VARIANTS = { regular: "table", muted: "table", strong: "tableStrong", leading: "value" } as const;
+const COMPACT_CELL_VARIANTS = {
+  regular: "caption",
+  muted: "caption",
+  strong: "captionStrong",
+  leading: "bodyStrong",
+} as const;
+
+const ROW_PADDING = 16;
+/** A digit of a regular cell at the default text size. */
+const DIGIT_WIDTH = 8.6;
+
+/** Returns the width that keeps the longest number one digit apart from its neighbour. */
+function calculateMinimumColumnWidth(rows: readonly TableRow[], fontScale: number): number {
+  const characterCount = Math.max(...rows.flatMap(({ cells }) => cells.slice(1).map((text) => text.length)));
+  return (characterCount + 1) * DIGIT_WIDTH * Math.min(fontScale, MAXIMUM_FONT_SCALE.large);
+}
 
 function describeRow(columns: readonly TableColumn[], { cells, description }: TableRow): string {
   const cellTexts = columns.map(({ title, unit }, index) => [title, cells[index], unit].filter(Boolean).join(" "));
@@ -68,14 +82,16 @@ function HeaderCell({ title, unit, emphasis, className }: TableColumn & { readon
 function BodyCell({ text, emphasis, isCompact, className }: BodyCellProps): ReactElement {
   const variants = isCompact ? COMPACT_CELL_VARIANTS : CELL_VARIANTS;
   return (
-    <Text
-      variant={emphasis === "leading" || emphasis === "strong" ? variants.strong : variants.regular}
-      color={emphasis === "muted" ? "muted-foreground" : "foreground"}
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
-      className={className}
-    >
-      {text}
-    </Text>
+    <SlotProvider content={text}>
+      <Text
+        variant={variants[emphasis ?? "regular"]}
+        color={emphasis === "muted" ? "muted-foreground" : "foreground"}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.large}
+        className={className}
+      >
+        <Slot />
+      </Text>
+    </SlotProvider>
   );
 }
 
@@ -99,7 +115,8 @@ function FirstCell({ text, description, hasWarning, isCompact, className }: Firs
 /** The first column is left-aligned, and the others are right-aligned. Screen readers read a row as one item. */
 export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }: DataTableProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const isCompact = useContentWidth() / columns.length < MINIMUM_COLUMN_WIDTH * fontScale;
+  const columnWidth = (useContentWidth() - 2 * ROW_PADDING) / (columns.length + (hasWideFirstColumn ? 0.5 : 0));
+  const isCompact = columnWidth < calculateMinimumColumnWidth(rows, fontScale);
   const firstColumnClass = hasWideFirstColumn ? "flex-[1.5]" : "flex-1";
 
   function renderCells({ cells, description, hasWarning }: TableRow): ReactElement[] {

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
+import { Slot, SlotProvider } from "../layout/slot";
 import { Icon, type IconName } from "./icon";
 import { IconBadge } from "./icon-badge";
 import { Caption, Text, type TextColor } from "./text";
@@ -30,16 +31,20 @@ export function RowTitleColumn({ children }: PropsWithChildren): ReactElement {
   return <View style={{ flexGrow: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}>{children}</View>;
 }
 
-export function ListRow({
+interface RowLayoutProps extends Omit<ListRowProps, "value"> {
+  readonly hasValue: boolean;
+}
+
+function RowLayout({
   title,
   titleColor,
   description,
   hasWarning = false,
   icon,
-  value,
+  hasValue,
   isExpanded,
   onPress,
-}: ListRowProps): ReactElement {
+}: RowLayoutProps): ReactElement {
   const content = (
     <>
       {icon && <IconBadge name={icon} />}
@@ -57,7 +62,11 @@ export function ListRow({
               <Caption>{description}</Caption>
             ))}
         </RowTitleColumn>
-        {value !== undefined && <View className="max-w-full items-end">{value}</View>}
+        {hasValue && (
+          <View className="max-w-full items-end">
+            <Slot />
+          </View>
+        )}
       </View>
     </>
   );
@@ -75,5 +84,13 @@ export function ListRow({
         <Icon name={isExpanded ? "chevron-down" : "chevron-right"} />
       </View>
     </Pressable>
+  );
+}
+
+export function ListRow({ value, ...layoutProps }: ListRowProps): ReactElement {
+  return (
+    <SlotProvider content={value}>
+      <RowLayout {...layoutProps} hasValue={value !== undefined} />
+    </SlotProvider>
   );
 }

@@ -1,6 +1,6 @@
-import { INPUT_RANGES, type QuickVolumeInput } from "@standpipe/engine";
+import { INPUT_RANGES, type QuickVolumeInput, type UnitSystem } from "@standpipe/engine";
 import type { FieldDefinitions } from "../../components/form/field-definitions";
-import { useFormValue, type AppForm } from "../../components/form/use-app-form";
+import type { AppForm } from "../../components/form/use-app-form";
 
 export const QUICK_VOLUME_FIELDS = {
   holeDiameter: { kind: "quantity", label: "Hole ID", range: INPUT_RANGES.holeDiameter },
@@ -17,11 +17,7 @@ export interface QuickVolumeFormProps {
 
 export type IntervalDiameters = Pick<QuickVolumeInput, "holeDiameter" | "outerDiameter" | "innerDiameter">;
 
-/** Returns the three diameters, and renders again only when one of them changes. */
-export function useDiameters(form: QuickVolumeFormProps["form"]): IntervalDiameters {
-  return {
-    holeDiameter: useFormValue(form, "holeDiameter"),
-    outerDiameter: useFormValue(form, "outerDiameter"),
-    innerDiameter: useFormValue(form, "innerDiameter"),
-  };
+export interface DiametersProps {
+  readonly diameters: IntervalDiameters;
+  readonly unitSystem: UnitSystem;
 }

@@ -15,9 +15,11 @@ const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 interface WellListItemProps {
   readonly well: WellRecord;
   readonly currentTimestamp: number;
+  /** False for a search result, whose row changes on each keystroke. */
+  readonly hasPictogram?: boolean;
 }
 
-export function WellListItem({ well, currentTimestamp }: WellListItemProps): ReactElement {
+export function WellListItem({ well, currentTimestamp, hasPictogram = true }: WellListItemProps): ReactElement {
   const { formatText } = useQuantityFormatter(well.unitSystem);
   const confirmWellDeletion = useWellDeletion();
 
@@ -30,7 +32,7 @@ export function WellListItem({ well, currentTimestamp }: WellListItemProps): Rea
         onAccessibilityAction={() => confirmWellDeletion(well)}
         onPress={() => router.navigate(`/wells/${well.id}/geometry`)}
       >
-        <Drawing {...PICTOGRAMS[well.bopType]} />
+        {hasPictogram && <Drawing {...PICTOGRAMS[well.bopType]} />}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="button" className="max-w-full">

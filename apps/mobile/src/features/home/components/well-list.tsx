@@ -48,7 +48,7 @@ export function WellList({ wells }: WellListProps): ReactElement {
       <ListCard>
         {listedWells.map((well, index) => (
           // With the index as its key, a row is updated and not mounted again as the matches change.
-          <WellListItem key={isSearching ? index : well.id} well={well} currentTimestamp={currentTimestamp} />
+          <WellListItem key={index} well={well} currentTimestamp={currentTimestamp} hasPictogram={!isSearching} />
         ))}
         {matchingWells.length === 0 && <ListRow title="No wells match" description="Try a shorter part of the name." />}
       </ListCard>

@@ -2,12 +2,12 @@ import { Card, Drawing, useCardContentWidth } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import { drawCrossSection } from "../cross-section";
-import { useDiameters, type QuickVolumeFormProps } from "../quick-volume-form";
+import type { DiametersProps } from "../quick-volume-form";
 
-export function CrossSectionCard({ form }: QuickVolumeFormProps): ReactElement {
+export function CrossSectionCard({ diameters, unitSystem }: DiametersProps): ReactElement {
   const width = useCardContentWidth();
-  const formatter = useQuantityFormatter(form.units.unitSystem);
-  const diameters = useDiameters(form);
+  const formatter = useQuantityFormatter(unitSystem);
+
   return (
     <Card>
       <Drawing {...drawCrossSection(diameters, width, formatter)} />

@@ -3,7 +3,7 @@ import { InlineNotice, type Message } from "@standpipe/ui";
 import type { ReactNode } from "react";
 import { describeWellIssue } from "../../../presentation/geometry-messages";
 import { useQuantityFormatter } from "../../../state/use-settings";
-import { useDiameters, type QuickVolumeFormProps } from "../quick-volume-form";
+import type { DiametersProps } from "../quick-volume-form";
 
 function describeDiameterError(error: QuickVolumeError, formatter: QuantityFormatter): Message {
   if (error.code !== "outerDiameterTooLarge") return describeWellIssue(error, formatter);
@@ -14,8 +14,8 @@ function describeDiameterError(error: QuickVolumeError, formatter: QuantityForma
 }
 
 /** Explains why there are no figures. Unlike a form's own errors, it stays while another field is typed. */
-export function DiameterNotice({ form }: QuickVolumeFormProps): ReactNode {
-  const formatter = useQuantityFormatter(form.units.unitSystem);
-  const [error] = validateQuickVolumeInput(useDiameters(form));
+export function DiameterNotice({ diameters, unitSystem }: DiametersProps): ReactNode {
+  const formatter = useQuantityFormatter(unitSystem);
+  const [error] = validateQuickVolumeInput(diameters);
   return error && <InlineNotice severity="error" {...describeDiameterError(error, formatter)} />;
 }
