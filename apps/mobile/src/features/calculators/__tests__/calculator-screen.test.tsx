@@ -13,6 +13,7 @@ import {
   selectOption,
 } from "../../../../test";
 import { selectUnitPreset } from "../../../state/settings";
+import { updateWell } from "../../../state/wells";
 
 const KILL_MUD_URL = "/calculators/kill-mud";
 
@@ -71,6 +72,15 @@ describe("without a well", () => {
 });
 
 describe("with a well", () => {
+  test.each(["maasp", "bullheading"])("%s warns when the well's shoe differs from its casing", async (calculatorId) => {
+    const moveShoe = updateWell("vertical", (well) => ({ ...well, shoeMd: 7000, shoeTvd: 7000 }));
+    await renderApp(`/calculators/${calculatorId}`, [addPreparedWell("vertical"), moveShoe]);
+
+    await selectWell("Redbank 14");
+
+    expect(screen.getByText("Check the shoe depth")).toBeOnTheScreen();
+  });
+
   test("leaves the kick reading blank although the well has a kill sheet", async () => {
     await renderApp(KILL_MUD_URL, [addPreparedWell("vertical"), addSampleKillSheet("vertical")]);
 

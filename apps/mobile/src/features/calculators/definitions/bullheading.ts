@@ -115,7 +115,7 @@ function createResults(context: Context): CalculatorResults {
     notices: wellData && values.path === "tubing" ? [OPEN_ANNULUS_NOTICE] : [],
     sections: [
       {
-        title: "Highest surface pressure",
+        title: "Surface pressure limit",
         tiles: [startLimit, endLimit],
         rows: [{ ...fracturePressure, rounding: "down", note: "Downhole, at the weak point" }],
       },

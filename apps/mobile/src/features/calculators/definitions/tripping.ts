@@ -72,7 +72,7 @@ function createResults(context: Context): CalculatorResults {
   return {
     lead: dry.standFill,
     sections: [
-      { title: "Pulling dry", rows: [dry.totalFill, dry.pressureDrop] },
+      { title: "Pulling dry", rows: [dry.standFill, dry.totalFill, dry.pressureDrop] },
       { title: "Pulling wet", rows: [wet.standFill, wet.totalFill, wet.pressureDrop] },
     ],
   };
