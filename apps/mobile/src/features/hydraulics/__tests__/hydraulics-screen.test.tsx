@@ -29,7 +29,7 @@ test("shows flow rate, hydrostatic pressures and annular velocities from a pump 
   expect(getFigureText("Hydrostatic at shoe")).toBe("3380 psi");
   expect(getFigureText("Hydrostatic at bit")).toBe("5200 psi");
   // 24.5 * 252 / (8.5² - 6.5²)
-  expect(getFigureText("Interval Collars")).toBe("in open hole, Velocity 206 ft/min");
+  expect(getFigureText("Interval Collars")).toBe("in open hole\n9460 – 10000 ft, Velocity 206 ft/min");
 });
 
 test("shows the cross-check notice", async () => {
@@ -51,7 +51,9 @@ test("stores the rheology on the well, and shows regime, loss and ECD from it", 
   await saveSheet(/^Mud rheology/, { PV: "200", YP: "0", "3 rpm reading": "2" });
   await restartApp(services, HYDRAULICS_URL);
 
-  expect(getFigureText("Interval Drill pipe, in casing")).toBe("laminar, Velocity 123 ft/min, Loss 196 psi");
+  expect(getFigureText("Interval Drill pipe, in casing")).toBe(
+    "laminar\n0 – 6500 ft, Velocity 123 ft/min, Loss 196 psi",
+  );
   // 10 + 196.3 / (0.052 * 6500) = 10.581, rounded up.
   expect(getFigureText("ECD at shoe")).toBe("10.59 ppg");
 });
@@ -62,7 +64,9 @@ test("shows the flow inside the string on request", async () => {
   await pressControl("String", "radio");
 
   // Hagen-Poiseuille: 200 cP * 5.623 ft/s * 9000 ft / (1498 * 4.276²) = 369.5 psi.
-  expect(getFigureText("Interval Drill pipe")).toBe("ID 4.276 in, laminar, Velocity 338 ft/min, Loss 370 psi");
+  expect(getFigureText("Interval Drill pipe")).toBe(
+    "ID 4.276 in, laminar\n0 – 9000 ft, Velocity 338 ft/min, Loss 370 psi",
+  );
 });
 
 test("refuses a 3 rpm reading above the 300 rpm reading", async () => {
@@ -155,7 +159,7 @@ test("lists the intervals of a long string on request", async () => {
   await pressControl("Show all 11 intervals");
 
   // 24.5 * 252 / (8.5² - 5²)
-  expect(getFigureText("Interval BHA")).toBe("in open hole, Velocity 131 ft/min");
+  expect(getFigureText("Interval BHA")).toBe("in open hole\n9000 – 10000 ft, Velocity 131 ft/min");
 });
 
 test("withholds the figures while the geometry is incomplete", async () => {

@@ -1,11 +1,11 @@
-import type { IntervalFlow } from "@standpipe/engine";
+import { joinValueAndUnit, type IntervalFlow } from "@standpipe/engine";
 import { Button, DataTable, Sheet, type TableColumn, type TableRow } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { FormulaSheet } from "../../../components/figures/formula-sheet";
 import type { WellProps } from "../../../components/well-scope";
 import { describeIntervalWall, STRING_COMPONENT_LABELS } from "../../../presentation/labels";
-import { formatDiameters } from "../../../presentation/text-formats";
+import { formatDepthRange, formatDiameters } from "../../../presentation/text-formats";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import { createIntervalLossFigure, createVelocityFigure } from "../figures/interval-figures";
 
@@ -32,9 +32,10 @@ function FlowTable({ well, flows }: FlowTableProps): ReactElement {
     const cells = [STRING_COMPONENT_LABELS[kind], formatQuantity(velocity, "annularVelocity").value];
     if (pressureLoss !== undefined) cells.push(formatQuantity(pressureLoss, "pressure").value);
     const bore = "section" in interval ? describeIntervalWall(interval) : formatDiameters({ innerDiameter }, formatter);
+    const depthRange = joinValueAndUnit(formatDepthRange(interval, formatter));
     return {
       cells,
-      description: friction ? `${bore}, ${friction.regime}` : bore,
+      description: `${friction ? `${bore}, ${friction.regime}` : bore}\n${depthRange}`,
       onPress: () => setExplainedFlow(flow),
     };
   }
