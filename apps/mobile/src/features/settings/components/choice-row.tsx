@@ -23,7 +23,7 @@ export function ChoiceRow<Value extends string>({ note, ...controlProps }: Choic
           <Text variant="rowTitle">{controlProps.label}</Text>
         </View>
         <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_WIDTHS.segments * fontScale }}>
-          <SegmentedControl {...controlProps} />
+          <SegmentedControl {...controlProps} minimumWidth={MINIMUM_WIDTHS.segments * fontScale} />
         </View>
       </View>
       {note !== undefined && <Caption>{note}</Caption>}

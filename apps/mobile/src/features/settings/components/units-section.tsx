@@ -42,7 +42,8 @@ export function UnitsSection(): ReactElement {
           />
           <Caption>
             Every screen and PDF shows {presetName ? "the units below" : "your own mix of units"}. New wells are
-            calculated in {UNIT_SYSTEM_LABELS[settings.unitSystem].toLowerCase()} units. Saved wells do not change.
+            calculated in {UNIT_SYSTEM_LABELS[settings.unitSystem].toLowerCase()} units. Saved wells are converted for
+            display.
           </Caption>
         </Card>
         {BASE_QUANTITIES.map((quantity) => (
