@@ -15,8 +15,8 @@ const LEADER_LENGTH = 12;
 export function spreadLabelPositions(anchors: readonly number[], height: number): number[] {
   let previousPosition = -LABEL_HEIGHT / 2;
   return anchors.map((anchor, index) => {
-    const lowestPosition = height - (anchors.length - index - 0.5) * LABEL_HEIGHT;
-    previousPosition = Math.max(previousPosition + LABEL_HEIGHT, Math.min(anchor, lowestPosition));
+    const maximumPosition = height - (anchors.length - index - 0.5) * LABEL_HEIGHT;
+    previousPosition = Math.max(previousPosition + LABEL_HEIGHT, Math.min(anchor, maximumPosition));
     return previousPosition;
   });
 }

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-let keepAwakeCount = 0;
+let lastTagId = 0;
 
 // A phone can refuse either request. Both are aids, so a refusal is ignored.
 
@@ -11,8 +11,8 @@ export function playDeviceHaptic(): void {
 
 export function keepDeviceScreenAwake(): () => void {
   // Each request has its own tag, so that releasing one leaves the others in force.
-  keepAwakeCount += 1;
-  const tag = `standpipe-${keepAwakeCount}`;
+  lastTagId += 1;
+  const tag = `standpipe-${lastTagId}`;
   activateKeepAwakeAsync(tag).catch(() => undefined);
   return () => void deactivateKeepAwake(tag).catch(() => undefined);
 }
