@@ -27,7 +27,7 @@ export function FigureRow({ figure, secondaryFigure, variant = "value", note }: 
           <View className="max-w-full flex-row flex-wrap items-baseline justify-end">
             <PressableFigureValue variant={variant} />
             {hasSecondaryValue && (
-              <View className="min-w-21 items-end pl-3">
+              <View className="min-w-22 items-end pl-3">
                 <PressableFigureValue isSecondary />
               </View>
             )}
