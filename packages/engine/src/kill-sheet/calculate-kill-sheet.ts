@@ -10,9 +10,19 @@ import {
   type KillSheetInput,
   type PreKickInput,
 } from "./kill-sheet-input";
-import { listPressureWarnings, listWellWarnings, type KillSheetWarning } from "./kill-sheet-warnings";
+import {
+  listChokeLineWarnings,
+  listPressureWarnings,
+  listWellWarnings,
+  type KillSheetWarning,
+} from "./kill-sheet-warnings";
 import { calculateFormationPressure, calculateKillMudWeight, calculateMaasp } from "./pressures";
-import { calculateChokeLinePressures, calculateRiserMargin, type ChokeLinePressures } from "./subsea";
+import {
+  calculateAdjustedMaasp,
+  calculateChokeLinePressures,
+  calculateRiserMargin,
+  type ChokeLinePressures,
+} from "./subsea";
 
 export const KILL_METHODS = ["waitAndWeight", "drillers"] as const;
 export type KillMethod = (typeof KILL_METHODS)[number];
@@ -40,23 +50,30 @@ export interface KillSheetResults extends ShoeLimits, CirculatingSchedules, Chok
   readonly strokesTotal?: number;
   readonly minutesToBit?: number;
   readonly minutesTotal?: number;
+  /** The limit while circulating on a subsea well. */
+  readonly adjustedMaasp?: number;
   readonly riserMargin?: number;
   readonly weightUp?: KillMudWeightUp;
   readonly warnings: readonly KillSheetWarning[];
 }
 
-export type PreKickResults = Pick<KillSheetResults, "path" | "segments" | "maasp" | "riserMargin" | "warnings">;
+export type PreKickResults = Pick<
+  KillSheetResults,
+  "path" | "segments" | "maasp" | "adjustedMaasp" | "riserMargin" | "warnings"
+>;
 
 /** Returns the figures that do not depend on the kick. */
 export function calculatePreKickSheet(well: WellModel, input: PreKickInput): PreKickResults {
   const { lotEmw } = input;
   const path = createKillPath(well);
+  const maasp = lotEmw === undefined ? undefined : calculateMaasp({ ...well, lotEmw });
   return {
     path,
     segments: calculateKillSegments(well, path, input),
-    maasp: lotEmw === undefined ? undefined : calculateMaasp({ ...well, lotEmw }),
+    maasp,
+    adjustedMaasp: calculateAdjustedMaasp(well, input, maasp),
     riserMargin: calculateRiserMargin(well),
-    warnings: listWellWarnings(well, path !== undefined),
+    warnings: [...listWellWarnings(well, path !== undefined), ...listChokeLineWarnings(well, input)],
   };
 }
 
@@ -91,7 +108,14 @@ export function calculateKillSheet(well: WellModel, input: KillSheetInput): Resu
   const { sidpp, scrPressure, activePitVolume = 0 } = input;
   const shutIn = { mudWeight: well.mudWeight, sidpp, tvd: well.tvdBit, unitSystem: well.unitSystem };
   const kmw = calculateKillMudWeight(shutIn);
-  const { path, segments, maasp, riserMargin, warnings: wellWarnings } = calculatePreKickSheet(well, input);
+  const {
+    path,
+    segments,
+    maasp,
+    adjustedMaasp,
+    riserMargin,
+    warnings: wellWarnings,
+  } = calculatePreKickSheet(well, input);
   const limits = { kmw, ...calculateShoeLimits(well, input, kmw, maasp) };
   const strokesToBit = segments.surfaceToBit?.strokes;
 
@@ -108,6 +132,7 @@ export function calculateKillSheet(well: WellModel, input: KillSheetInput): Resu
     strokesTotal: segments.total?.strokes,
     minutesToBit: segments.surfaceToBit?.minutes,
     minutesTotal: segments.total?.minutes,
+    adjustedMaasp,
     riserMargin,
     weightUp: path && calculateKillMudWeightUp(well, path.wellVolumes.totalVolume + activePitVolume, kmw),
     warnings: [...listPressureWarnings(well, input, limits), ...wellWarnings],

@@ -5,6 +5,7 @@ export * from "./influx";
 export * from "./kill-path";
 export * from "./kill-sheet-input";
 export * from "./kill-sheet-warnings";
+export * from "./pre-kick-schedule";
 export * from "./pressures";
 export * from "./schedule";
 export * from "./snapshot-changes";

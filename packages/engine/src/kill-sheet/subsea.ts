@@ -1,34 +1,40 @@
 import { isDeeper } from "../geometry";
 import type { UnitSystem } from "../units";
 import type { WellModel } from "../well-model";
-import type { KillSheetInput } from "./kill-sheet-input";
+import type { KillSheetInput, PreKickInput } from "./kill-sheet-input";
 import { calculateKillMudFriction } from "./pressures";
 
 /** ppg or kg/m³. */
 export const SEAWATER_DENSITY: Readonly<Record<UnitSystem, number>> = { field: 8.55, metric: 1025 };
 
 export interface ChokeLinePressures {
-  /** The limit while circulating: `maasp` less choke line friction. */
-  readonly adjustedMaasp?: number;
   readonly adjustedMaaspAfter?: number;
   readonly killRateCasingPressure?: number;
 }
 
 interface ShutInLimits {
   readonly kmw: number;
-  readonly maasp?: number;
   readonly maaspAfter?: number;
+}
+
+/** Returns the limit while circulating: maasp - chokeLineFriction. Returns undefined for a surface well. */
+export function calculateAdjustedMaasp(
+  { bopType }: WellModel,
+  { chokeLineFriction }: PreKickInput,
+  maasp: number | undefined,
+): number | undefined {
+  if (bopType !== "subsea" || maasp === undefined || chokeLineFriction === undefined) return undefined;
+  return maasp - chokeLineFriction;
 }
 
 /** Returns the choke-side pressures while circulating, each reduced by choke line friction. */
 export function calculateChokeLinePressures(
   { bopType, mudWeight }: WellModel,
   { sicp, chokeLineFriction: friction }: KillSheetInput,
-  { kmw, maasp, maaspAfter }: ShutInLimits,
+  { kmw, maaspAfter }: ShutInLimits,
 ): ChokeLinePressures {
   if (bopType !== "subsea" || friction === undefined) return {};
   return {
-    adjustedMaasp: maasp === undefined ? undefined : maasp - friction,
     adjustedMaaspAfter:
       maaspAfter === undefined ? undefined : maaspAfter - calculateKillMudFriction({ friction, mudWeight, kmw }),
     killRateCasingPressure: sicp === undefined ? undefined : Math.max(0, sicp - friction),

@@ -136,9 +136,9 @@ describe("missing inputs", () => {
     const { well, killSheetInput } = getSampleWell("Petrel Deep A-2");
     const preKickInput = { ...killSheetInput, sidpp: undefined, sicp: undefined, pitGain: undefined };
 
-    const { segments, maasp, riserMargin } = calculateSheet(well, killSheetInput);
+    const { segments, maasp, adjustedMaasp, riserMargin } = calculateSheet(well, killSheetInput);
 
-    expect(calculatePreKickSheet(well, preKickInput)).toMatchObject({ segments, maasp, riserMargin });
+    expect(calculatePreKickSheet(well, preKickInput)).toMatchObject({ segments, maasp, adjustedMaasp, riserMargin });
   });
 });
 

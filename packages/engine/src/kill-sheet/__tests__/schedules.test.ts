@@ -1,4 +1,4 @@
-import { listIntervalFractions } from "..";
+import { calculatePreKickCorrection, listIntervalFractions } from "..";
 import { convertWellToMetric } from "../../../test/well-arbitraries";
 import { calculateSheet, createComponent, createWell } from "../../../test/well-builders";
 import { interpolateCurve } from "../../curve";
@@ -142,5 +142,24 @@ describe("listIntervalFractions", () => {
 
   test.each([200, 200.4])("does not show 200 strokes twice with %d strokes to bit", (strokesToBit) => {
     expect(listIntervalFractions(strokesToBit, 100)).toEqual([0, 100 / strokesToBit, 1]);
+  });
+});
+
+describe("before a kick", () => {
+  test("a uniform vertical well needs no correction", () => {
+    expect(calculatePreKickCorrection(createWell(), INPUT)).toBeUndefined();
+  });
+
+  test("the heel of a horizontal well has half of the added friction and none of SIDPP", () => {
+    const { rowFactors } = calculatePreKickCorrection(HORIZONTAL_WELL, INPUT);
+
+    expect(rowFactors[5]).toEqual({ frictionFactor: expect.closeTo(0.5), sidppFactor: expect.closeTo(0) });
+  });
+
+  test("a horizontal well is assessed without a slow rate", () => {
+    expect(calculatePreKickCorrection(HORIZONTAL_WELL, {})).toMatchObject({
+      referenceSidpp: 1000,
+      largestDifference: expect.closeTo(500),
+    });
   });
 });
