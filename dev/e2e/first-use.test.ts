@@ -104,5 +104,5 @@ test("a new user enters a subsea well and prints its kill sheet", async () => {
     "Choke line length": "4330",
   });
 
-  assert.match(pageText, /12\.2 ppg 970 psi 547 psi 1411 psi 3166 stk 14055 stk.*Adjusted MAASP 1261 psi/);
+  assert.match(pageText, /12\.2 ppg 970 psi 547 psi 1411 psi 1261 psi 3166 stk 14055 stk/);
 });

@@ -25,11 +25,20 @@ const DOCUMENTS: readonly PrintedDocument[] = [
   })),
   { ...KILL_SHEET, name: "long-name", path: "/kill-sheets/subsea", hasLongNames: true },
   { ...KILL_SHEET, name: "drillers", path: "/kill-sheets/subsea", methodLabel: "Driller’s", hasLongNames: true },
+  { ...KILL_SHEET, name: "drillers-horizontal", path: "/kill-sheets/horizontal", methodLabel: "Driller’s" },
+  { ...KILL_SHEET, name: "subsea-metric", path: "/kill-sheets/subsea", units: "metric" },
   { ...KILL_SHEET, name: "north-sea", path: "/kill-sheets/tapered", units: "northSea", hasLongNames: true },
   { ...KILL_SHEET, name: "draft", path: "/kill-sheets/vertical", scenario: "drafts" },
   { ...KILL_SHEET, name: "kill-report", path: "/kill-sheets/vertical", scenario: "kill-in-progress", pageCount: 3 },
   { ...KILL_SHEET, name: "replaced", path: "/kill-sheets/vertical", scenario: "kill-on-replaced-sheet", pageCount: 3 },
   { ...PRE_KICK_SHEET, name: "pre-kick", scenario: "sample-wells" },
+  {
+    ...PRE_KICK_SHEET,
+    name: "pre-kick-horizontal",
+    path: "/wells/horizontal/kill-sheets",
+    scenario: "sample-wells",
+    units: "northSea",
+  },
   { ...PRE_KICK_SHEET, name: "pre-kick-unprepared", scenario: "unprepared-wells" },
 ];
 

@@ -5,7 +5,7 @@ import { explainFigure } from "../src/presentation/figures/figure-explanation";
 /** The shown terms have 7 significant digits, of which a difference of close terms loses some. */
 const RELATIVE_TOLERANCE = 1e-4;
 
-function evaluateFormulaText(text) {
+export function evaluateFormulaText(text) {
   const expression = text
     .replaceAll("−", "-")
     .replaceAll("×", "*")

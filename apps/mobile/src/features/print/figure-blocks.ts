@@ -1,31 +1,31 @@
-import { joinValueAndUnit, SYSTEM_UNITS, type DisplaySettings, type UnitSystem } from "@standpipe/engine";
+import { joinValueAndUnit, type DisplaySettings } from "@standpipe/engine";
 import { describeUnavailableFigure, type Figure } from "../../presentation/figures/figure";
-import { explainFigure, formatFigure, formatPartialFormula } from "../../presentation/figures/figure-explanation";
+import { explainFigure, formatFigure } from "../../presentation/figures/figure-explanation";
 import { uncapitalizeLabel } from "../../presentation/text-formats";
 import { createHtml } from "./html";
-import {
-  createRowBlocks,
-  createTitledBlock,
-  estimateRowHeight,
-  REPORT_METRICS,
-  type ReportBlock,
-} from "./report-blocks";
+import { createRowBlocks, estimateRowHeight, REPORT_METRICS, type ReportBlock } from "./report-blocks";
+
+export interface KeyFigure extends Figure {
+  /** Printed under the value. */
+  readonly note?: string;
+}
 
 const NO_HEADER: ReportBlock = { html: createHtml``, height: 0 };
-const KEY_FIGURES_HEIGHT = 50;
-const BLANK_FORMULA_HEIGHT = 41;
+const KEY_FIGURES_HEIGHT = 46;
+const LIST_WIDTH_FRACTION = 0.34;
 const BLANK = "_____";
 
 /** A figure without a value is left blank, to be filled in by hand. */
-export function createKeyFiguresBlock(figures: readonly Figure[], display: DisplaySettings): ReportBlock {
+export function createKeyFiguresBlock(figures: readonly KeyFigure[], display: DisplaySettings): ReportBlock {
   const cells = figures.map(
     (figure) =>
-      createHtml`<div>${figure.label}<br><b>${formatFigure(figure, display)?.value ?? BLANK}</b> ${display.units[figure.quantity].symbol}</div>`,
+      createHtml`<div>${figure.label}<br><b>${formatFigure(figure, display)?.value ?? BLANK}</b> ${display.units[figure.quantity].symbol}<p>${figure.note}</p></div>`,
   );
-  return { html: createHtml`<div class="key-figures">${cells}</div>`, height: KEY_FIGURES_HEIGHT };
+  const noteHeight = figures.some(({ note }) => note) ? REPORT_METRICS.lineHeight : 0;
+  return { html: createHtml`<div class="key-figures">${cells}</div>`, height: KEY_FIGURES_HEIGHT + noteHeight };
 }
 
-/** A half-width list. A figure without a value is left blank, unless `explainsMissingValues` is set. */
+/** A narrow list. A figure without a value is left blank, unless it is a result and `explainsMissingValues` is set. */
 export function createFigureListBlocks(
   title: string,
   figures: readonly Figure[],
@@ -35,16 +35,18 @@ export function createFigureListBlocks(
   const rows = figures.map((figure): ReportBlock => {
     const { label, quantity } = figure;
     const formatted = formatFigure(figure, display);
-    if (!formatted && explainsMissingValues) {
+    if (!formatted && figure.formula && explainsMissingValues) {
       const text = `${label} ${uncapitalizeLabel(describeUnavailableFigure(figure))}`;
       return {
-        html: createHtml`<tr><td class="muted" colspan="2">${text}</td></tr>`,
-        height: estimateRowHeight(text, 0.46),
+        html: createHtml`<tr><td class="muted">${text}</td></tr>`,
+        height: estimateRowHeight(text, LIST_WIDTH_FRACTION),
       };
     }
     return {
-      html: createHtml`<tr class="${formatted ? "" : "blank"}"><td>${label}</td><td><b>${formatted?.value}</b> ${display.units[quantity].symbol}</td></tr>`,
-      height: formatted ? estimateRowHeight("") : REPORT_METRICS.writingRowHeight,
+      html: createHtml`<tr class="${formatted ? "" : "blank"}"><td><p class="figure">${label}<span><b>${formatted?.value}</b> ${display.units[quantity].symbol}</span></p></td></tr>`,
+      height: formatted
+        ? estimateRowHeight(`${label} ${joinValueAndUnit(formatted)}`, LIST_WIDTH_FRACTION)
+        : REPORT_METRICS.writingRowHeight,
     };
   });
   return createRowBlocks(title, NO_HEADER, rows);
@@ -62,22 +64,9 @@ export function createFormulaBlocks(figures: readonly Figure[], display: Display
     return [
       {
         html: createHtml`<tr><td class="value">${figure.label}</td><td class="text">${workingText}</td><td class="value">${resultText}</td></tr>`,
-        height: estimateRowHeight(workingText, resultRows.length > 1 ? 0.54 : 0.7),
+        height: estimateRowHeight(workingText, resultRows.length > 1 ? 0.62 : 0.7),
       },
     ];
   });
   return createRowBlocks("Formulas", NO_HEADER, rows);
-}
-
-/** A half-width block of formulas with the known values filled in, to be completed by hand. */
-export function createBlankFormulaBlock(figures: readonly Figure[], unitSystem: UnitSystem): ReportBlock {
-  const units = SYSTEM_UNITS[unitSystem];
-  const paragraphs = figures.map((figure) => {
-    const roundingText = figure.rounding === "nearest" ? "" : `, rounded ${figure.rounding}`;
-    return createHtml`<p class="blank-formula"><b>${figure.label}</b>${roundingText}<br>${formatPartialFormula(figure)} = ${BLANK} ${units[figure.quantity].symbol}</p>`;
-  });
-  return createTitledBlock(`By hand, in ${units.pressure.symbol}, ${units.density.symbol} and ${units.length.symbol}`, {
-    html: createHtml`${paragraphs}`,
-    height: figures.length * BLANK_FORMULA_HEIGHT,
-  });
 }

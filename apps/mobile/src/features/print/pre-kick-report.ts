@@ -1,10 +1,12 @@
 import {
+  calculatePreKickCorrection,
   calculatePreKickSheet,
   createQuantityFormatter,
-  SCHEDULE_FRACTIONS,
   type DisplaySettings,
+  type PreKickCorrection,
+  type QuantityFormatter,
 } from "@standpipe/engine";
-import { createFigureFactory, createFormula } from "../../presentation/figures/figure";
+import { createScheduleTable, type TableModel } from "../../presentation/kill-sheet/schedule-tables";
 import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
 import { formatDateTime } from "../../presentation/time-formats";
 import { formatWellSubtitle } from "../../presentation/well-subtitle";
@@ -12,10 +14,16 @@ import { findExpiryCause, listSlowRates, selectPreKickData } from "../../state/p
 import { findPump } from "../../state/pumps";
 import type { Well } from "../../state/well-assembly";
 import type { Pump } from "../../storage/schemas/pump";
-import { createBlankFormulaBlock } from "./figure-blocks";
-import { createColumnsBlock, createTableBlocks, type ReportBlock } from "./report-blocks";
+import { createHandFormulaBlock } from "./hand-formulas";
+import {
+  createColumnsBlock,
+  createTableBlocks,
+  createWarningBlock,
+  joinBlocks,
+  type ReportBlock,
+} from "./report-blocks";
 import type { Report } from "./report-document";
-import { createCalculationBlocks, createScheduleBlocks, createSummaryBlocks } from "./sheet-parts";
+import { createCalculationBlocks, createScheduleBlocks, createSummaryBlocks, type PrintedSheet } from "./sheet-parts";
 
 function createSlowRateBlocks(
   well: Well,
@@ -49,6 +57,48 @@ function createSlowRateBlocks(
   });
 }
 
+function createCorrectionWarning(
+  { referenceSidpp, largestDifference }: PreKickCorrection,
+  { formatText }: QuantityFormatter,
+): ReportBlock {
+  const errorText = `${formatText(Math.abs(largestDifference), "pressure")} too ${largestDifference > 0 ? "high" : "low"}`;
+  return createWarningBlock({
+    title: "Do not use a straight line from ICP to FCP in this well",
+    detail: `With SIDPP ${formatText(referenceSidpp, "pressure")} it would be up to ${errorText}.`,
+  });
+}
+
+/** Inserts the factors before the last column, which is the blank pressure. */
+function insertFactorColumns(
+  { columns, rows, footer }: TableModel,
+  { rowFactors }: PreKickCorrection,
+  { formatQuantity }: QuantityFormatter,
+): TableModel {
+  const factorCells = rowFactors.map(({ frictionFactor, sidppFactor }) =>
+    [frictionFactor, sidppFactor].map((factor) => formatQuantity(factor, "ratio").value),
+  );
+  return {
+    columns: [...columns.slice(0, -1), { title: "A" }, { title: "B" }, ...columns.slice(-1)],
+    rows: rows.map(({ cells }, index) => ({ cells: [...cells.slice(0, -1), ...(factorCells[index] ?? [])] })),
+    footer,
+  };
+}
+
+/** The blank schedule, beside the formulas that complete it. */
+function createWorksheetBlock(sheet: PrintedSheet): ReportBlock {
+  const { data, display } = sheet;
+  const formatter = createQuantityFormatter(data.well.unitSystem, display);
+  const correction = calculatePreKickCorrection(data.well, data.input);
+  const table = createScheduleTable(data, formatter);
+  return joinBlocks([
+    ...(correction ? [createCorrectionWarning(correction, formatter)] : []),
+    createColumnsBlock(
+      createScheduleBlocks(correction ? insertFactorColumns(table, correction, formatter) : table, display),
+      [createHandFormulaBlock(sheet, correction !== undefined)],
+    ),
+  ]);
+}
+
 /** Everything that is known before a kick, with blanks for the kick data and the schedule. */
 export function createPreKickReport(
   well: Well,
@@ -56,16 +106,10 @@ export function createPreKickReport(
   timestamp: number,
   display: DisplaySettings,
 ): Report {
-  const { pump, input } = selectPreKickData(well, pumps, timestamp);
-  const data = { well, input, results: calculatePreKickSheet(well, input) };
+  const { pump, slowRate, input } = selectPreKickData(well, pumps, timestamp);
+  const slowRateExpiryCause = slowRate && findExpiryCause(slowRate, well, pumps, timestamp);
+  const data = { well, input, results: calculatePreKickSheet(well, input), slowRateExpiryCause };
   const printedSheet = { data, figures: createSheetFigures(data), display, pumpName: pump?.name };
-  const { kmw, icp, fcp, maaspAfter } = printedSheet.figures.pressures;
-  const scheduleStep = createFigureFactory(well.unitSystem).createResult({
-    label: "Drop per schedule row, on a straight line",
-    quantity: "pressure",
-    value: undefined,
-    formula: createFormula`(${icp} − ${fcp}) ÷ ${SCHEDULE_FRACTIONS.length - 1}`,
-  });
   return {
     kind: "Pre-kick sheet",
     wellName: well.name,
@@ -75,9 +119,7 @@ export function createPreKickReport(
     parts: [
       [
         ...createSummaryBlocks(printedSheet),
-        createColumnsBlock(createScheduleBlocks(printedSheet), [
-          createBlankFormulaBlock([kmw, icp, fcp, scheduleStep, maaspAfter], well.unitSystem),
-        ]),
+        createWorksheetBlock(printedSheet),
         ...createSlowRateBlocks(well, pumps, timestamp, display),
       ],
       createCalculationBlocks(printedSheet),

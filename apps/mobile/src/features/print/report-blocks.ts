@@ -10,6 +10,8 @@ export interface ReportBlock {
   readonly html: Html;
   /** An upper estimate, in points. */
   readonly height: number;
+  /** Largest first. The first one that the page has room for replaces the block. */
+  readonly largerVariants?: readonly ReportBlock[];
 }
 
 export interface ReportRow extends TableRow {
@@ -22,6 +24,7 @@ interface ReportTable extends TableModel {
 
 /** Dimensions in points, which the style sheet and the height estimates share. */
 export const REPORT_METRICS = {
+  fontSize: 8.5,
   lineHeight: 9.75,
   rowPadding: 2.25,
   writingRowHeight: 16,
@@ -58,6 +61,15 @@ export function createColumnsBlock(...columns: readonly (readonly ReportBlock[])
   return {
     html: createHtml`<div class="columns">${columns.map((blocks) => createHtml`<div>${blocks.map(({ html }) => html)}</div>`)}</div>`,
     height: Math.max(...columns.map(sumHeights)),
+  };
+}
+
+/** Puts a column of a quarter of the page's width to the left of `mainBlock`. */
+export function createSidebarBlock(sidebarBlocks: readonly ReportBlock[], mainBlock: ReportBlock): ReportBlock {
+  const sidebar = joinBlocks(sidebarBlocks);
+  return {
+    html: createHtml`<div class="columns"><div class="sidebar">${sidebar.html}</div><div>${mainBlock.html}</div></div>`,
+    height: Math.max(sidebar.height, mainBlock.height),
   };
 }
 

@@ -31,6 +31,8 @@ const HEADER_AND_FOOTER_HEIGHT = 52;
 /** A well name with more characters can take a second line. */
 const SINGLE_LINE_NAME_LENGTH = 38;
 const NAME_LINE_HEIGHT = 17;
+/** Left free when blocks are enlarged, because a phone's font can break lines differently. */
+const RESERVED_HEIGHT = 15;
 
 function paginateBlocks(blocks: readonly ReportBlock[], availableHeight: number): ReportBlock[][] {
   const pages: ReportBlock[][] = [];
@@ -40,6 +42,15 @@ function paginateBlocks(blocks: readonly ReportBlock[], availableHeight: number)
     else pages.push([block]);
   }
   return pages;
+}
+
+function enlargeBlocks(pageBlocks: readonly ReportBlock[], availableHeight: number): ReportBlock[] {
+  let spareHeight = availableHeight - RESERVED_HEIGHT - sumHeights(pageBlocks);
+  return pageBlocks.map((block) => {
+    const variant = block.largerVariants?.find(({ height }) => height - block.height <= spareHeight) ?? block;
+    spareHeight -= variant.height - block.height;
+    return variant;
+  });
 }
 
 /** Replaces the characters that a file system or a file URI does not accept. */
@@ -68,7 +79,9 @@ export function renderReport(report: Report, paperSize: Settings["paperSize"]): 
   const page = PAGES[paperSize];
   const nameOverflow = report.wellName.length > SINGLE_LINE_NAME_LENGTH ? NAME_LINE_HEIGHT : 0;
   const availableHeight = page.height - 2 * page.margin - HEADER_AND_FOOTER_HEIGHT - nameOverflow;
-  const pages = report.parts.flatMap((blocks) => paginateBlocks(blocks, availableHeight));
+  const pages = report.parts
+    .flatMap((blocks) => paginateBlocks(blocks, availableHeight))
+    .map((blocks) => enlargeBlocks(blocks, availableHeight));
   const { markup } = createHtml`<!DOCTYPE html>
     <html lang="en">
       <head>

@@ -1,15 +1,26 @@
 import { createQuantityFormatter, type DisplaySettings } from "@standpipe/engine";
 import type { Figure } from "../../presentation/figures/figure";
 import { INFLUX_TYPE_LABELS } from "../../presentation/kill-sheet/influx-figures";
-import { listInputFigures } from "../../presentation/kill-sheet/input-figures";
-import { createScheduleTable } from "../../presentation/kill-sheet/schedule-tables";
+import type { TableModel } from "../../presentation/kill-sheet/schedule-tables";
 import type { SheetData } from "../../presentation/kill-sheet/sheet-data";
 import type { SheetFigures } from "../../presentation/kill-sheet/sheet-figures";
-import { listSheetWarnings } from "../../presentation/kill-sheet/sheet-notices";
-import { createFigureListBlocks, createFormulaBlocks, createKeyFiguresBlock } from "./figure-blocks";
+import {
+  CHOKE_LINE_NOTE,
+  getBariteNote,
+  getMaaspNote,
+  listSheetWarnings,
+} from "../../presentation/kill-sheet/sheet-notices";
+import { uncapitalizeLabel } from "../../presentation/text-formats";
+import { createFigureListBlocks, createFormulaBlocks, createKeyFiguresBlock, type KeyFigure } from "./figure-blocks";
 import { createGeometryBlocks } from "./geometry-blocks";
 import { createHtml } from "./html";
-import { createColumnsBlock, createTableBlocks, createWarningBlock, type ReportBlock } from "./report-blocks";
+import {
+  createColumnsBlock,
+  createSidebarBlock,
+  createTableBlocks,
+  createWarningBlock,
+  type ReportBlock,
+} from "./report-blocks";
 import { createVolumeBlocks } from "./volume-blocks";
 
 /** What the kill sheet and the pre-kick sheet print from. */
@@ -27,78 +38,83 @@ const SIGNATURE_BLOCK: ReportBlock = {
   height: 28,
 };
 
-function listSecondaryResults({ data, figures: { pressures, subsea, influx, barite } }: PrintedSheet): Figure[] {
-  const { influxType } = data.results;
-  const gradient = influxType
-    ? { ...influx.gradient, label: `${influx.gradient.label}, ${INFLUX_TYPE_LABELS[influxType].toLowerCase()}` }
-    : influx.gradient;
+function appendNote(figure: Figure, note: string | undefined): Figure {
+  return note === undefined || figure.value === undefined
+    ? figure
+    : { ...figure, label: `${figure.label}, ${uncapitalizeLabel(note)}` };
+}
+
+function listKeyFigures({ pressures: { kmw, icp, fcp, maasp }, segments, subsea }: SheetFigures): KeyFigure[] {
+  const { surfaceToBit, total } = segments;
+  if (!subsea) return [kmw, icp, fcp, maasp, surfaceToBit.strokes, total.strokes];
   return [
-    pressures.maaspAfter,
+    kmw,
+    icp,
+    fcp,
+    { ...maasp, note: "Shut in" },
+    { ...subsea.adjustedMaasp, note: "Circulating" },
+    surfaceToBit.strokes,
+    { ...total.strokes, note: CHOKE_LINE_NOTE },
+  ];
+}
+
+function listWellFigures({ figures: { inputs, subsea } }: PrintedSheet): Figure[] {
+  const { sidpp, sicp, pitGain, mudWeight, mdBit, tvdBit, shoeMd, shoeTvd, lotEmw, activePitVolume } = inputs;
+  const seaFigures = subsea ? [inputs.waterDepth, inputs.airGap] : [];
+  const pitFigures = activePitVolume.value === undefined ? [] : [activePitVolume];
+  return [sidpp, sicp, pitGain, mudWeight, mdBit, tvdBit, shoeMd, shoeTvd, lotEmw, ...seaFigures, ...pitFigures];
+}
+
+function listPumpingFigures({ figures: { inputs, segments, subsea }, pumpName }: PrintedSheet): Figure[] {
+  const { outputPerStroke, surfaceLineVolume } = inputs;
+  const surfaceLineStrokes = { ...segments.surfaceLine.strokes, label: "Surface line, at ICP before zeroing" };
+  return [
+    inputs.scrPressure,
+    inputs.scrSpm,
+    pumpName ? { ...outputPerStroke, label: `Output of ${pumpName}` } : outputPerStroke,
+    ...(subsea ? [inputs.chokeLineFriction, inputs.chokeLineId, inputs.chokeLineLength] : []),
+    ...(surfaceLineVolume.value ? [surfaceLineVolume, surfaceLineStrokes] : []),
+    segments.bitToShoe.strokes,
+    segments.bitToSurface.strokes,
+    segments.surfaceToBit.minutes,
+    segments.total.minutes,
+  ];
+}
+
+function listOtherResults({ data, figures: { pressures, subsea, influx, barite } }: PrintedSheet): Figure[] {
+  const { influxType } = data.results;
+  const afterKillLimits = subsea ? [pressures.maaspAfter, subsea.adjustedMaaspAfter] : [pressures.maaspAfter];
+  return [
     pressures.maaspMargin,
-    ...Object.values(subsea ?? {}),
+    ...afterKillLimits.map((figure) => appendNote(figure, getMaaspNote(figure))),
+    ...(subsea ? [subsea.killRateCasingPressure, subsea.riserMargin] : []),
     pressures.formationPressure,
     influx.height,
-    gradient,
-    barite.volumeGain,
-    barite.mass,
-    barite.sacks,
+    appendNote(influx.gradient, influxType && INFLUX_TYPE_LABELS[influxType]),
+    ...[barite.volumeGain, barite.mass, barite.sacks].map((figure) => appendNote(figure, getBariteNote(data))),
   ];
 }
 
 /** The warnings, the key figures, and the inputs beside the other results. */
 export function createSummaryBlocks(sheet: PrintedSheet): ReportBlock[] {
-  const {
-    data,
-    figures: { inputs, pressures, segments },
-    display,
-    pumpName,
-  } = sheet;
+  const { data, figures, display } = sheet;
   const formatter = createQuantityFormatter(data.well.unitSystem, display);
-  const outputPerStroke = pumpName
-    ? { ...inputs.outputPerStroke, label: `Output of ${pumpName}` }
-    : inputs.outputPerStroke;
-  const unusedOptionalInputs = [inputs.surfaceLineVolume, inputs.activePitVolume].filter(
-    ({ value }) => value === undefined,
-  );
-  const inputFigures = listInputFigures(data, { ...inputs, outputPerStroke }).filter(
-    (figure) => !unusedOptionalInputs.includes(figure),
-  );
-  const surfaceLineFigures = data.input.surfaceLineVolume
-    ? [{ ...segments.surfaceLine.strokes, label: "Surface line, at ICP before zeroing" }]
-    : [];
-  const resultFigures = [
-    ...surfaceLineFigures,
-    segments.surfaceToBit.minutes,
-    segments.total.minutes,
-    segments.bitToShoe.strokes,
-    segments.bitToSurface.strokes,
-    ...listSecondaryResults(sheet),
-  ];
-
+  const hasKick = data.input.sidpp !== undefined;
   return [
     ...listSheetWarnings(data, formatter).map(createWarningBlock),
-    createKeyFiguresBlock(
-      [
-        pressures.kmw,
-        pressures.icp,
-        pressures.fcp,
-        pressures.maasp,
-        segments.surfaceToBit.strokes,
-        segments.total.strokes,
-      ],
-      display,
-    ),
-    createColumnsBlock(
-      createFigureListBlocks("Kick and well data", inputFigures, display),
-      createFigureListBlocks("Results", resultFigures, display, data.input.sidpp !== undefined),
+    createKeyFiguresBlock(listKeyFigures(figures), display),
+    createSidebarBlock(
+      createFigureListBlocks("Kick and well data", listWellFigures(sheet), display),
+      createColumnsBlock(
+        createFigureListBlocks("Pumping", listPumpingFigures(sheet), display, hasKick),
+        createFigureListBlocks("Results", listOtherResults(sheet), display, hasKick),
+      ),
     ),
   ];
 }
 
-/** Unless it is for reference only, the schedule has a blank column for the pressures that the crew reads. */
-export function createScheduleBlocks({ data, display }: PrintedSheet, isForReferenceOnly = false): ReportBlock[] {
-  const table = createScheduleTable(data, createQuantityFormatter(data.well.unitSystem, display));
-  if (isForReferenceOnly) return createTableBlocks(SCHEDULE_TITLE, table);
+/** Adds a blank column to the schedule, for the pressures that the crew reads. */
+export function createScheduleBlocks(table: TableModel, display: DisplaySettings): ReportBlock[] {
   const columns = [...table.columns, { title: "Actual", unit: display.units.pressure.symbol }];
   return createTableBlocks(SCHEDULE_TITLE, { ...table, columns }, true);
 }
@@ -107,7 +123,7 @@ export function createScheduleBlocks({ data, display }: PrintedSheet, isForRefer
 export function createCalculationBlocks(sheet: PrintedSheet): ReportBlock[] {
   const {
     data,
-    figures: { pressures, segments, influx },
+    figures: { pressures, segments, subsea, influx, barite },
     display,
   } = sheet;
   const formulaFigures = [
@@ -117,7 +133,16 @@ export function createCalculationBlocks(sheet: PrintedSheet): ReportBlock[] {
     segments.surfaceToBit.strokes,
     segments.total.strokes,
     pressures.maasp,
-    ...listSecondaryResults(sheet).flatMap((figure) => (figure === influx.height ? [influx.length, figure] : figure)),
+    pressures.maaspAfter,
+    pressures.maaspMargin,
+    ...Object.values(subsea ?? {}),
+    pressures.formationPressure,
+    influx.length,
+    influx.height,
+    influx.gradient,
+    barite.volumeGain,
+    barite.mass,
+    barite.sacks,
   ];
   return [
     ...createGeometryBlocks(data.well, createQuantityFormatter(data.well.unitSystem, display)),

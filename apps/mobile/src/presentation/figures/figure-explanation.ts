@@ -61,13 +61,6 @@ function renderFormula(formula: Formula, renderTerm: (term: Figure, isFirst: boo
     .join("");
 }
 
-/** Returns the formula with the values that are known, and the names of those that are not: "600 + SIDPP". */
-export function formatPartialFormula({ formula = [] }: Figure): string {
-  return renderFormula(formula, (term) =>
-    term.value === undefined ? uncapitalizeLabel(term.label) : formatTerm(term).value,
-  );
-}
-
 function listResultRows(figure: Figure, value: number, display: DisplaySettings): ExplanationRow[] {
   const { quantity, rounding, unitSystem, unroundedValue } = figure;
   const ownDisplay = { ...display, units: SYSTEM_UNITS[unitSystem] };

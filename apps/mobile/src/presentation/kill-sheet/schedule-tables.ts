@@ -22,10 +22,12 @@ interface ScheduleColumn extends TableColumn {
   readonly formatCell: (fraction: number) => string;
 }
 
+export const CHECKPOINT_TABLE_TITLE = "Kill mud going down the string";
+
 const CHECKPOINT_LABELS: Readonly<Record<ScheduleCheckpoint["kind"], string>> = {
   crossover: "Crossover",
   surveyStation: "Survey",
-  shoe: "Shoe",
+  shoe: "Shoe depth",
 };
 
 function createProgressColumn({ results }: SheetData, { formatQuantity }: QuantityFormatter): ScheduleColumn {
@@ -107,7 +109,7 @@ export function createCheckpointTable(
 ): TableModel {
   const columns = [createProgressColumn(data, formatter), ...listPressureColumns(data, formatter)];
   return {
-    columns: [{ title: "Kill mud at" }, ...columns],
+    columns: [{ title: "In string at" }, ...columns],
     rows: checkpoints.map(({ kind, md, fraction }) => ({
       cells: [CHECKPOINT_LABELS[kind], ...columns.map(({ formatCell }) => formatCell(fraction))],
       description: `${formatter.formatText(md, "length")} MD`,

@@ -40,3 +40,11 @@ test("moves a block that does not fit to the next page", () => {
   expect(renderReport(report, "a4").html).toContain("Page 1 of 1");
   expect(renderReport(report, "letter").html).toContain("Page 2 of 2");
 });
+
+test("prints the largest variant of a block that its page has room for", () => {
+  const largerVariants = [400, 300, 200].map((height) => ({ html: createHtml`<p>Height ${height}</p>`, height }));
+  const report = { ...REPORT, parts: [[{ ...createBlock(100), largerVariants }, createBlock(400)]] };
+
+  expect(renderReport(report, "a4").html).toContain("Height 300");
+  expect(renderReport(report, "letter").html).toContain("Height 200");
+});
