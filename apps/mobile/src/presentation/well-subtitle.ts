@@ -1,6 +1,7 @@
 import { findUnitPresetName, type DisplaySettings, type WellModel } from "@standpipe/engine";
+import { isSameDay } from "date-fns/isSameDay";
 import { BOP_TYPE_LABELS, UNIT_SYSTEM_LABELS } from "./labels";
-import { formatClockTime } from "./time-formats";
+import { formatClockTime, formatDateTime } from "./time-formats";
 
 const DISPLAY_NAMES = { field: "field", metric: "metric", northSea: "North Sea units", custom: "your units" } as const;
 
@@ -21,7 +22,8 @@ export function truncateWellName(wellName: string): string {
     : wellName;
 }
 
-/** Returns "Redbank 14 · Kick at 03:12". */
-export function formatKickSubtitle(wellName: string, kickTime: string): string {
-  return `${truncateWellName(wellName)} · Kick at ${formatClockTime(kickTime)}`;
+/** Returns "Redbank 14 · Kick at 03:12", and adds the date of a kick on another day. */
+export function formatKickSubtitle(wellName: string, kickTime: string, currentTimestamp: number): string {
+  const timeText = isSameDay(kickTime, currentTimestamp) ? `at ${formatClockTime(kickTime)}` : formatDateTime(kickTime);
+  return `${truncateWellName(wellName)} · Kick ${timeText}`;
 }

@@ -6,6 +6,7 @@ import { navigateBack } from "../../components/navigate-back";
 import { ScreenHeader } from "../../components/screen-header";
 import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
 import { formatKickSubtitle } from "../../presentation/well-subtitle";
+import { useCurrentTimestamp } from "../../state/use-current-timestamp";
 import { useKillSheetActions } from "../../state/use-kill-sheet-actions";
 import { ForecastLink } from "../forecast";
 import { useKillMethod } from "../kill-monitor";
@@ -13,7 +14,7 @@ import { DetailSections } from "./components/detail-sections";
 import { KeyFigures } from "./components/key-figures";
 import { MethodSections } from "./components/method-sections";
 import { ResultFooter } from "./components/result-footer";
-import { StatusNotices } from "./components/status-notices";
+import { KillLogNotice, StatusNotices } from "./components/status-notices";
 
 export function KillSheetResultScreen(): ReactElement {
   const { well, sheet, data, replacementId } = useRouteKillSheet();
@@ -21,13 +22,14 @@ export function KillSheetResultScreen(): ReactElement {
   const methodSelection = useKillMethod();
   const figures = createSheetFigures(data);
   const editAction = { label: "Edit", onPress: () => router.navigate(`/kill-sheets/${sheet.id}/edit`) };
+  const currentTimestamp = useCurrentTimestamp();
 
   return (
     <Screen
       header={
         <ScreenHeader
           title="Kill Sheet"
-          subtitle={formatKickSubtitle(well.name, sheet.kickTime)}
+          subtitle={formatKickSubtitle(well.name, sheet.kickTime, currentTimestamp)}
           action={replacementId === undefined ? editAction : undefined}
         />
       }
@@ -35,11 +37,12 @@ export function KillSheetResultScreen(): ReactElement {
     >
       <StatusNotices />
       <KeyFigures data={data} figures={figures} />
-      <ListCard>
-        <ForecastLink sheetId={sheet.id} />
-      </ListCard>
       <MethodSections data={data} figures={figures} methodSelection={methodSelection} />
+      <ListCard>
+        <ForecastLink />
+      </ListCard>
       <DetailSections data={data} figures={figures} />
+      <KillLogNotice />
       <Button
         label="Delete kill sheet"
         icon="trash-can-outline"

@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { addSampleKillLog } from "../../../../../../dev/scenarios/sample-kill-log";
 import {
   addPreparedWell,
   addSampleKillSheet,
   getFigureText,
   getPrintedText,
+  getSample,
   navigateTo,
   pressControl,
   renderApp,
@@ -32,6 +34,12 @@ test("counts a subsea kill through the choke line, and the riser apart", async (
   expect(getFigureText("Riser displacement")).toBe("12080 stk, 345.1 min");
 });
 
+test("says that a subsea circulation is through the choke line", async () => {
+  await renderResult("subsea");
+
+  expect(screen.getByRole("button", { name: /^Full circulation/ })).toHaveTextContent(/Via choke line/);
+});
+
 test("gives the riser margin of a subsea well", async () => {
   await renderResult("subsea");
 
@@ -56,6 +64,43 @@ test("warns when SICP is above MAASP", async () => {
   await renderResult("vertical", { sicp: 1500 });
 
   expect(screen.getByText("The shoe may break down")).toBeOnTheScreen();
+});
+
+test("marks only the MAASP that leaves no margin", async () => {
+  await renderResult("vertical", { lotEmw: 10.5 });
+
+  expect(screen.getByRole("button", { name: /^MAASP after kill/ })).toHaveTextContent(/No margin/);
+  expect(screen.getAllByText("No margin")).toHaveLength(1);
+});
+
+test("says that barite omits the pits without an active pit volume", async () => {
+  await renderResult("vertical");
+
+  expect(screen.getByRole("button", { name: /^Barite/ })).toHaveTextContent(/Pits not included/);
+  expect(screen.getByRole("button", { name: /^Sacks/ })).toHaveTextContent(/Pits not included/);
+});
+
+test("leads from a missing slow rate to the form", async () => {
+  await renderResult("vertical", { scrPressure: undefined });
+
+  await pressControl("Edit kill sheet");
+
+  expect(screen).toHavePathname("/kill-sheets/vertical/edit");
+});
+
+test("leads from incomplete geometry to the Geometry tab", async () => {
+  await renderResult("vertical", { snapshot: { ...getSample("vertical").well, holeSections: [] } });
+
+  await pressControl("Open Geometry");
+
+  expect(screen).toHavePathname("/wells/vertical/geometry");
+});
+
+test("titles the warning on a logged sheet by what changed", async () => {
+  const addLog = addSampleKillLog("vertical", "waitAndWeight", { stageName: "killCirculation", strokes: 840 });
+  await renderResult("vertical", {}, addLog, changeWell({ mudWeight: 11 }));
+
+  expect(screen.getByText("Mud weight changed")).toBeOnTheScreen();
 });
 
 test("cannot determine the gradient of a kick in a horizontal section", async () => {
@@ -85,6 +130,13 @@ describe("the schedule", () => {
     expect(screen.getByRole("row", { name: /Crossover.*Straight line 912 psi, Corrected 1050 psi/ })).toBeOnTheScreen();
   });
 
+  test("says that its depths are inside the string", async () => {
+    await renderResult("horizontal");
+
+    expect(screen.getByRole("heading", { name: "Kill mud going down the string" })).toBeOnTheScreen();
+    expect(screen.getByRole("row", { name: /^In string at Shoe depth, 8400 ft MD/ })).toBeOnTheScreen();
+  });
+
   test("can have a row every 100 strokes", async () => {
     await renderResult("vertical");
 
@@ -107,7 +159,9 @@ test("gives the Driller's method with the well's figures", async () => {
 
   await pressControl("Driller’s", "radio");
 
-  expect(screen.getByText(/Hold ICP \(1120 psi\) on original mud .*\(4696 strokes\)/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Hold drill pipe pressure at ICP \(1120 psi\) on original mud .*\(4696 strokes\)/),
+  ).toBeOnTheScreen();
 });
 
 test("explains a figure in the well's own units, and converts it last", async () => {
@@ -223,7 +277,7 @@ describe("Print", () => {
 
     await pressControl("Print");
 
-    expect(getPrintedText(services)).toMatch(/Not for the first circulation\..* Drill pipe pressure schedule/);
+    expect(getPrintedText(services)).toMatch(/Not for the first circulation\..* Drill pipe pressure, Wait and Weight/);
   });
 
   test.each([

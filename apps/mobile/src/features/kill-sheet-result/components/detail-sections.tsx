@@ -5,6 +5,7 @@ import type { Figure } from "../../../presentation/figures/figure";
 import { INFLUX_TYPE_LABELS } from "../../../presentation/kill-sheet/influx-figures";
 import { listInputFigures } from "../../../presentation/kill-sheet/input-figures";
 import { listSegmentFigures } from "../../../presentation/kill-sheet/segment-figures";
+import { getBariteNote } from "../../../presentation/kill-sheet/sheet-notices";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
 
@@ -43,7 +44,10 @@ export function DetailSections({ data, figures }: SheetViewProps): ReactElement 
       </Section>
       <Section title="Weight up">
         <ListCard>
-          {[barite.mass, barite.sacks, barite.volumeGain, mudVolume].map(renderFigureRow)}
+          {[barite.mass, barite.sacks, barite.volumeGain].map((figure) => (
+            <FigureRow key={figure.label} figure={figure} note={getBariteNote(data)} />
+          ))}
+          <FigureRow figure={mudVolume} />
           {subsea && <FigureRow figure={subsea.riserMargin} note="Not added to kill mud" />}
         </ListCard>
       </Section>

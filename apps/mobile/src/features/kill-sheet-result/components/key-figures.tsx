@@ -1,14 +1,14 @@
 import { SYSTEM_UNITS, type QuantityFormatter } from "@standpipe/engine";
-import { Notice } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import type { PumpingFigures } from "../../../presentation/figures/volume-figures";
 import type { SheetData } from "../../../presentation/kill-sheet/sheet-data";
-import { listSheetWarnings } from "../../../presentation/kill-sheet/sheet-notices";
+import { CHOKE_LINE_NOTE } from "../../../presentation/kill-sheet/sheet-notices";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import { MaaspCard } from "./maasp-card";
 import type { SheetViewProps } from "./sheet-view-props";
+import { SheetWarnings } from "./sheet-warnings";
 
 function describeWeightUp(
   { well: { mudWeight, unitSystem }, results: { kmw = mudWeight } }: SheetData,
@@ -23,34 +23,33 @@ function describeWeightUp(
 
 export function KeyFigures({ data, figures }: SheetViewProps): ReactElement {
   const formatter = useQuantityFormatter(data.well.unitSystem);
-  const { pressures, segments } = figures;
+  const { pressures, segments, subsea } = figures;
   const { scrSpm } = data.input;
+  const rateText = scrSpm === undefined ? "" : ` at ${formatter.formatText(scrSpm, "pumpRate", "entered")}`;
 
-  function describeDuration({ strokes, minutes }: PumpingFigures): string | undefined {
-    if (strokes.value === undefined) return undefined;
-    if (minutes.value === undefined || scrSpm === undefined) return "Time needs the slow rate";
-    return `${formatter.formatText(minutes.value, "minutes")} at ${formatter.formatText(scrSpm, "pumpRate", "entered")}`;
+  function renderStrokesTile({ strokes, minutes }: PumpingFigures, noteSuffix: string): ReactElement {
+    const note =
+      minutes.value === undefined ? "Time needs the slow rate" : formatter.formatText(minutes.value, "minutes");
+    return (
+      <FigureTile
+        figure={strokes}
+        secondaryFigure={minutes}
+        note={strokes.value === undefined ? undefined : note + noteSuffix}
+      />
+    );
   }
 
   return (
     <>
       <FigureTile figure={pressures.kmw} variant="leadFigure" note={describeWeightUp(data, formatter)} />
-      {listSheetWarnings(data, formatter).map((warning) => (
-        <Notice key={warning.title} {...warning} />
-      ))}
+      <SheetWarnings />
       <FigureTileRow>
         <FigureTile figure={pressures.icp} />
         <FigureTile figure={pressures.fcp} />
       </FigureTileRow>
       <FigureTileRow>
-        {[segments.surfaceToBit, segments.total].map((segment) => (
-          <FigureTile
-            key={segment.strokes.label}
-            figure={segment.strokes}
-            secondaryFigure={segment.minutes}
-            note={describeDuration(segment)}
-          />
-        ))}
+        {renderStrokesTile(segments.surfaceToBit, rateText)}
+        {renderStrokesTile(segments.total, subsea ? `\n${CHOKE_LINE_NOTE}` : "")}
       </FigureTileRow>
       <MaaspCard data={data} figures={figures} />
     </>

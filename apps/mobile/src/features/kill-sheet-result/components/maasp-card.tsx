@@ -1,12 +1,18 @@
 import { hasReachedMaasp } from "@standpipe/engine";
 import { Caption, Divider } from "@standpipe/ui";
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import { LimitBar } from "../../../components/limit-bar";
+import { getMaaspNote } from "../../../presentation/kill-sheet/sheet-notices";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
+
+function MaaspTile({ note, ...props }: ComponentProps<typeof FigureTile>): ReactElement {
+  const warningNote = getMaaspNote(props.figure);
+  return <FigureTile {...props} note={warningNote ?? note} hasWarning={warningNote !== undefined} />;
+}
 
 function MaaspMargin({ data }: Pick<SheetViewProps, "data">): ReactNode {
   const { formatText } = useQuantityFormatter(data.well.unitSystem);
@@ -29,20 +35,24 @@ function MaaspMargin({ data }: Pick<SheetViewProps, "data">): ReactNode {
 }
 
 export function MaaspCard({ data, figures: { pressures, subsea, inputs } }: SheetViewProps): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const afterKillTile = <MaaspTile figure={pressures.maaspAfter} shortLabel="After kill" />;
+  // Large text stacks the tiles, and the margin then stays under the MAASP that it refers to.
   return (
     <>
       <View className="rounded-card bg-card">
         <FigureTileRow>
-          <FigureTile figure={pressures.maasp} shortLabel={subsea && "MAASP, shut in"} />
-          <FigureTile figure={pressures.maaspAfter} shortLabel="After kill" />
+          <MaaspTile figure={pressures.maasp} shortLabel={subsea && "MAASP, shut in"} />
+          {!hasLargeText && afterKillTile}
         </FigureTileRow>
         <MaaspMargin data={data} />
+        {hasLargeText && afterKillTile}
       </View>
       {subsea && (
         <View className="rounded-card bg-card">
           <FigureTileRow>
-            <FigureTile figure={subsea.adjustedMaasp} note="While circulating" />
-            <FigureTile figure={subsea.adjustedMaaspAfter} shortLabel="After kill" />
+            <MaaspTile figure={subsea.adjustedMaasp} note="While circulating" />
+            <MaaspTile figure={subsea.adjustedMaaspAfter} shortLabel="After kill" />
           </FigureTileRow>
           <Divider />
           <FigureTileRow>

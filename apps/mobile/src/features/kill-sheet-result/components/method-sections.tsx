@@ -16,13 +16,13 @@ export function MethodSections({ data, figures, methodSelection }: MethodSection
   const { method, isFixed } = methodSelection;
   const steps = listKillSteps(method, data, figures, useDisplaySettings());
   return (
-    <View className="gap-2 pt-3">
+    <View className="gap-2 pt-1">
       <MethodControl {...methodSelection} />
       {isFixed && (
         <Notice
           severity="info"
           title={`${KILL_METHOD_LABELS[method]} method`}
-          detail="The method is fixed because pumping is logged on this sheet."
+          detail="The method is fixed because pumping has begun."
         />
       )}
       {method === "waitAndWeight" && <ScheduleSection data={data} />}

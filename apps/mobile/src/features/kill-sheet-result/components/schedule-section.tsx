@@ -1,8 +1,14 @@
-import { DataTable, Notice, Section, SegmentedControl } from "@standpipe/ui";
+import { Button, DataTable, Notice, Section, SegmentedControl } from "@standpipe/ui";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
 import { LineChartCard } from "../../../components/line-chart-card";
 import { createScheduleChart } from "../../../presentation/kill-sheet/schedule-chart";
-import { createCheckpointTable, createScheduleTable } from "../../../presentation/kill-sheet/schedule-tables";
+import {
+  CHECKPOINT_TABLE_TITLE,
+  createCheckpointTable,
+  createScheduleTable,
+} from "../../../presentation/kill-sheet/schedule-tables";
 import { DRILLERS_SCHEDULE_MESSAGE } from "../../../presentation/kill-sheet/sheet-notices";
 import { describeScheduleCorrection } from "../../../presentation/kill-sheet/warning-messages";
 import { useQuantityFormatter } from "../../../state/use-settings";
@@ -19,6 +25,21 @@ interface ScheduleSectionProps extends Pick<SheetViewProps, "data"> {
   readonly isForReferenceOnly?: boolean;
 }
 
+function MissingSlowRateNotice(): ReactElement {
+  const { sheet, replacementId } = useRouteKillSheet();
+  return (
+    <Notice severity="info" title="The schedule needs a slow rate pressure">
+      {replacementId === undefined && (
+        <Button
+          label="Edit kill sheet"
+          variant="raised"
+          onPress={() => router.navigate(`/kill-sheets/${sheet.id}/edit`)}
+        />
+      )}
+    </Notice>
+  );
+}
+
 export function ScheduleSection({ data, isForReferenceOnly = false }: ScheduleSectionProps): ReactElement {
   const formatter = useQuantityFormatter(data.well.unitSystem);
   const [spacing, setSpacing] = useState<"steps" | "interval">("steps");
@@ -28,7 +49,7 @@ export function ScheduleSection({ data, isForReferenceOnly = false }: ScheduleSe
   if (!chart) {
     return (
       <Section title={TITLE}>
-        <Notice severity="info" title="The schedule needs a slow rate pressure" detail="Tap Edit to add it." />
+        <MissingSlowRateNotice />
       </Section>
     );
   }
@@ -47,12 +68,14 @@ export function ScheduleSection({ data, isForReferenceOnly = false }: ScheduleSe
           detail="They fill the surface line. Then zero the counter."
         />
       )}
-      <DataTable {...createScheduleTable(data, formatter, spacing === "interval" ? STROKE_INTERVAL : undefined)} />
       {strokesToBit !== undefined && (
         <SegmentedControl label="Schedule rows" options={SPACING_OPTIONS} value={spacing} onChange={setSpacing} />
       )}
+      <DataTable {...createScheduleTable(data, formatter, spacing === "interval" ? STROKE_INTERVAL : undefined)} />
       {scheduleCorrection && (
-        <DataTable hasWideFirstColumn {...createCheckpointTable(data, scheduleCorrection, formatter)} />
+        <Section title={CHECKPOINT_TABLE_TITLE}>
+          <DataTable hasWideFirstColumn {...createCheckpointTable(data, scheduleCorrection, formatter)} />
+        </Section>
       )}
     </Section>
   );
