@@ -14,6 +14,7 @@ import {
   addSampleKillSheet,
   addSampleWells,
   addUnpreparedWell,
+  backdateUpdate,
   getSample,
   SAMPLES,
 } from "./sample-records";
@@ -87,6 +88,7 @@ const SCENARIOS = {
       addSampleKillSheet("subsea", { sidpp: 1900, sicp: 1500, surfaceLineVolume: 12 }),
     ],
   },
+  "old-kick": { updates: [addPreparedWell("tapered"), backdateUpdate(240, addSampleKillSheet("tapered"))] },
   "largest-well": { updates: [addLargestWell()] },
   "many-wells": { updates: [addManyWells] },
   "failing-writes": {

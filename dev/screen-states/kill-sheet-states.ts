@@ -51,6 +51,7 @@ export const KILL_SHEET_STATES: readonly ScreenState[] = [
   { name: "result-formula", ...RESULT, prepare: (page) => tapControl(page, /^Kill mud weight/) },
   { name: "result-warnings", path: "/kill-sheets/subsea", scenario: "warnings" },
   { name: "result-draft", ...RESULT, scenario: "drafts" },
+  { name: "result-old-kick", path: "/kill-sheets/tapered", scenario: "old-kick" },
   { name: "result-logged", ...RESULT, scenario: "kill-in-progress" },
   { name: "result-recalculate", ...RESULT, scenario: "drafts", prepare: (page) => tapControl(page, "Recalculate") },
   ...(["failing-writes", "unprepared-wells"] as const).map((scenario): ScreenState => ({
