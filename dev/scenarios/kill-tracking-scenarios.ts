@@ -38,6 +38,24 @@ export const KILL_TRACKING_SCENARIOS = {
       ]),
     ],
   },
+  "kill-above-maasp": {
+    updates: [
+      addSampleWells(),
+      addSampleKillSheet("vertical", { slowRateExpiryCause: "mudWeight" }),
+      addSampleKillLog("vertical", "waitAndWeight", { stageName: "killCirculation", strokes: 360 }, [
+        { strokes: 336, drillPipePressure: 1800, casingPressure: 1450 },
+      ]),
+      addSampleKillSheet("subsea", { sicp: 1450, slowRateExpiryCause: "mudWeight" }),
+    ],
+  },
+  "kill-replaced-in-first-circulation": {
+    updates: [
+      addSampleWells(),
+      addSampleKillSheet("vertical"),
+      addSampleKillLog("vertical", "drillers", { stageName: "firstCirculation", strokes: 1800 }),
+      addSampleKillSheet("vertical", { id: "replacement", previousSheetId: "vertical" }),
+    ],
+  },
   "kill-with-failing-writes": {
     updates: KILL_IN_PROGRESS,
     injectFaults: (store) => ({

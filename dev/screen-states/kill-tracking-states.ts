@@ -12,8 +12,14 @@ const IN_PROGRESS = { ...SURFACE, scenario: "kill-in-progress" } as const;
 const DIFFICULT = { ...SURFACE, scenario: "difficult-kicks" } as const;
 const FAILING_WRITES = { ...SURFACE, scenario: "kill-with-failing-writes" } as const;
 const REPLACED = { ...SURFACE, scenario: "kill-on-replaced-sheet" } as const;
+const ABOVE_MAASP = { ...SURFACE, scenario: "kill-above-maasp" } as const;
+const METHOD_CHANGED = {
+  path: "/kill-sheets/replacement",
+  scenario: "kill-replaced-in-first-circulation",
+} as const;
 const FORECAST = { ...SURFACE, path: "/kill-sheets/vertical/forecast" } as const;
 
+const METHOD_LABELS: readonly MonitorAction[] = ["Wait and Weight", "Driller’s"];
 const FIRST_CIRCULATION = ["Driller’s", "Pumps on"];
 const SECOND_CIRCULATION = ["Pumps off", "Start second circulation", "They are equal", "Pumps on"];
 const RISER_DISPLACEMENT = [14_060, "Start riser displacement", "It is dead", "Pumps on"];
@@ -25,9 +31,22 @@ async function performActions(page: Page, actions: readonly MonitorAction[]): Pr
       await fillFields(page, { "Rig counter": String(action) });
       await submitSheet(page, "Set");
     } else {
-      await tapControl(page, action, action === "Driller’s" ? "radio" : "button");
+      await tapControl(page, action, METHOD_LABELS.includes(action) ? "radio" : "button");
     }
   }
+}
+
+/** The preview's AppState follows the document's visibility. */
+async function submitInterruptedCount(page: Page): Promise<void> {
+  await tapControl(page, "Set strokes");
+  await fillFields(page, { "Rig counter": "840" });
+  await page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+  await tapControl(page, "Set");
 }
 
 function createState(name: string, options: StateOptions, ...actions: readonly MonitorAction[]): ScreenState {
@@ -54,6 +73,11 @@ export const KILL_TRACKING_STATES: readonly ScreenState[] = [
   { name: "monitor-ready", ...SURFACE },
   { name: "monitor-incomplete", ...SUBSEA, scenario: "difficult-kicks" },
   { name: "monitor-counter-check", ...IN_PROGRESS },
+  { name: "monitor-sheet-warnings", ...ABOVE_MAASP, path: SUBSEA.path },
+  { name: "monitor-expired-count", ...IN_PROGRESS, prepare: submitInterruptedCount },
+  createState("monitor-above-maasp", ABOVE_MAASP, 360),
+  createState("monitor-method-changed", METHOD_CHANGED, "Wait and Weight", "Track kill"),
+  createState("monitor-method-changed-set-strokes", METHOD_CHANGED, "Wait and Weight", "Track kill", "Set strokes"),
   createState("monitor-surface-line", DIFFICULT, "Pumps on"),
   createState("monitor-set-strokes", DIFFICULT, "Pumps on", "Set strokes"),
   createState("monitor-schedule", IN_PROGRESS, 840),
@@ -78,6 +102,7 @@ export const KILL_TRACKING_STATES: readonly ScreenState[] = [
 
   { name: "home-kill-in-progress", ...IN_PROGRESS, path: "/" },
   { name: "kill-sheets-kill-in-progress", ...IN_PROGRESS, path: "/wells/vertical/kill-sheets" },
+  { name: "result-weak-shoe", ...DIFFICULT, path: "/kill-sheets/vertical" },
   { name: "result-with-log", path: "/kill-sheets/vertical", scenario: "kill-on-changed-well" },
   { name: "result-replaced", ...REPLACED, path: "/kill-sheets/vertical" },
   { name: "result-old-slow-rate", ...REPLACED, path: "/kill-sheets/replacement" },

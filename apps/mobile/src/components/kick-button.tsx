@@ -4,14 +4,16 @@ import type { ReactElement } from "react";
 
 interface KickButtonProps {
   readonly wellId: string;
+  /** For a screen that leads with another action. */
+  readonly isSecondary?: boolean;
 }
 
-export function KickButton({ wellId }: KickButtonProps): ReactElement {
+export function KickButton({ wellId, isSecondary = false }: KickButtonProps): ReactElement {
   return (
     <Button
       label="Kick"
       icon="alert-octagon-outline"
-      variant="destructive"
+      variant={isSecondary ? "destructiveSecondary" : "destructive"}
       onPress={() => router.navigate(`/wells/${wellId}/kick`)}
     />
   );

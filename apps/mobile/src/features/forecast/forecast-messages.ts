@@ -20,6 +20,11 @@ const METHOD_PHRASES: Readonly<Record<KillMethod, string>> = {
   drillers: "the Driller’s method",
 };
 
+const SAFE_SHOE_NOTICE: ForecastNotice = {
+  severity: "success",
+  title: "The shoe is forecast to stay below leak-off with both methods",
+};
+
 export function describeForecastErrors(errors: readonly ForecastError[], { formatText }: QuantityFormatter): string {
   const [error] = errors;
   switch (error?.code) {
@@ -52,14 +57,8 @@ function formatMethodsWithOutcome(forecasts: MethodForecasts, outcome: ShoeOutco
   return formatList(methods.map((method) => METHOD_PHRASES[method]));
 }
 
-function describeShoeOutcome(forecasts: MethodForecasts): ForecastNotice {
-  if (forecasts.drillers.shoeOutcome === undefined)
-    return {
-      severity: "warning",
-      title: "The shoe cannot be checked",
-      detail: "It needs the LOT/FIT on the kill sheet.",
-    };
-
+/** Returns undefined unless a method brings the shoe to or near leak-off. */
+export function describeShoeRisk(forecasts: MethodForecasts): ForecastNotice | undefined {
   const failingMethods = formatMethodsWithOutcome(forecasts, "reachesLeakOff");
   if (failingMethods)
     return {
@@ -75,7 +74,17 @@ function describeShoeOutcome(forecasts: MethodForecasts): ForecastNotice {
       title: "The shoe has little margin",
       detail: `With ${marginalMethods}, a small choke error would reach leak-off.`,
     };
-  return { severity: "success", title: "The shoe is forecast to stay below leak-off with both methods" };
+  return undefined;
+}
+
+function describeShoeOutcome(forecasts: MethodForecasts): ForecastNotice {
+  if (forecasts.drillers.shoeOutcome === undefined)
+    return {
+      severity: "warning",
+      title: "The shoe cannot be checked",
+      detail: "It needs the LOT/FIT on the kill sheet.",
+    };
+  return describeShoeRisk(forecasts) ?? SAFE_SHOE_NOTICE;
 }
 
 export function describeOpenChoke(

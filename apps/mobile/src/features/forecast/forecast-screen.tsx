@@ -7,6 +7,7 @@ import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
 import { ReplacedSheetNotice } from "../../components/replaced-sheet-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { formatKickSubtitle } from "../../presentation/well-subtitle";
+import { useCurrentTimestamp } from "../../state/use-current-timestamp";
 import { useQuantityFormatter } from "../../state/use-settings";
 import { AssumptionsRow } from "./components/assumptions-row";
 import { FluidExplorer } from "./components/fluid-explorer";
@@ -31,10 +32,13 @@ export function ForecastScreen(): ReactElement {
   const { well, sheet } = useRouteKillSheet();
   const formatter = useQuantityFormatter(sheet.snapshot.unitSystem);
   const result = useMemo(() => forecastBothMethods(sheet.snapshot, sheet), [sheet]);
+  const currentTimestamp = useCurrentTimestamp();
 
   return (
     <Screen
-      header={<ScreenHeader title="Forecast" subtitle={formatKickSubtitle(well.name, sheet.kickTime)} />}
+      header={
+        <ScreenHeader title="Forecast" subtitle={formatKickSubtitle(well.name, sheet.kickTime, currentTimestamp)} />
+      }
       footer={<CrossCheckNotice />}
     >
       <OutdatedSheetNotice />

@@ -1,5 +1,5 @@
-import { createKillPlan, hasKillEnded, type KillPlan } from "@standpipe/engine";
-import { ListCard, ListRow, Screen } from "@standpipe/ui";
+import { createKillPlan, hasKillEnded, hasPumpingBegun, type KillPlan } from "@standpipe/engine";
+import { ListCard, ListRow, Notice, Screen } from "@standpipe/ui";
 import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { CrossCheckNotice } from "../../components/cross-check-notice";
@@ -16,6 +16,8 @@ import { LivePanel } from "./components/live-panel";
 import { LogCharts, LogList } from "./components/log-sections";
 import { MethodControl } from "./components/method-control";
 import { MonitorFooter } from "./components/monitor-footer";
+import { SheetWarningNotices } from "./components/sheet-warnings";
+import { METHOD_CHANGE_MESSAGE } from "./monitor-messages";
 import { useKillMethod, type KillMethodSelection } from "./use-kill-method";
 import { useKillMonitor } from "./use-kill-monitor";
 import { useMonitorActions } from "./use-monitor-actions";
@@ -35,10 +37,13 @@ function PlannedKillScreen({ plan, methodSelection }: PlannedKillScreenProps): R
   // A replaced sheet shows its record, but no pressure to pump to.
   const isReplaced = replacementId !== undefined;
   const isActive = !isReplaced && !hasKillEnded(monitor.log.events);
+  const isBeforePumping = isActive && !hasPumpingBegun(monitor.log.events);
   useScreenAwake(isActive);
 
   return (
     <Screen
+      // Each event changes the card at the top: the pressure, a check or the end of the kill.
+      scrollResetKey={monitor.log.events.length}
       header={
         <ScreenHeader
           title={TITLE}
@@ -50,12 +55,14 @@ function PlannedKillScreen({ plan, methodSelection }: PlannedKillScreenProps): R
     >
       <OutdatedSheetNotice />
       <ReplacedSheetNotice />
+      {isBeforePumping && <SheetWarningNotices monitor={monitor} />}
       {!isReplaced && <MethodControl {...methodSelection} />}
+      {isBeforePumping && monitor.hasMethodChanged && <Notice severity="warning" {...METHOD_CHANGE_MESSAGE} />}
       {!isReplaced && <LivePanel monitor={monitor} />}
       <LogCharts monitor={monitor} />
       <LogList monitor={monitor} />
       <ListCard>
-        <ForecastLink sheetId={sheet.id} />
+        <ForecastLink />
         <ListRow
           icon="file-document-outline"
           title="Kill sheet"

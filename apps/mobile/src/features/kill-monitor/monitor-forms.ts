@@ -34,6 +34,8 @@ export const READING_FIELDS = {
   note: { kind: "text", label: "Note", maximumLength: MAXIMUM_NOTE_LENGTH },
 } as const satisfies FieldDefinitions;
 
+export type ReadingFields = typeof READING_FIELDS & { readonly stageName: StageField };
+
 /** The counter starts from 0 in each stage, so a count also needs its stage. */
 export function createStageField(plan: KillPlan): StageField {
   return {

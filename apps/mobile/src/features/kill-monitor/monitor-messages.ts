@@ -1,17 +1,16 @@
 import {
   getStageOffset,
-  hasKillEnded,
   interpolateForecastSample,
   isDeeper,
   type KillFluids,
   type KillMilestone,
   type WellModel,
 } from "@standpipe/engine";
-import type { IconName } from "@standpipe/ui";
-import type { KillStep, KillStepName } from "../../presentation/kill-sheet/kill-steps";
+import type { Message } from "@standpipe/ui";
+import type { KillStep } from "../../presentation/kill-sheet/kill-steps";
 import { hasInflux } from "../../presentation/schematic/kill-fluids";
-import { uncapitalizeLabel } from "../../presentation/text-formats";
-import { formatDateTime, formatTimer } from "../../presentation/time-formats";
+import { NO_BREAK_SPACE } from "../../presentation/text-formats";
+import { formatTimer } from "../../presentation/time-formats";
 import type { LiveMonitorProps } from "./use-kill-monitor";
 
 export const MILESTONE_LABELS: Readonly<Record<KillMilestone["name"], string>> = {
@@ -22,12 +21,15 @@ export const MILESTONE_LABELS: Readonly<Record<KillMilestone["name"], string>> =
   surface: "Surface",
 };
 
-interface MonitorStatus {
-  readonly icon: IconName;
-  readonly title: string;
-  readonly detail: string;
-  readonly isWarning?: boolean;
-}
+export const METHOD_CHANGE_MESSAGE = {
+  title: "Zero the rig’s counter when kill mud starts",
+  detail: "The strokes of original mud on the previous sheet do not count.",
+} as const satisfies Message;
+
+export const EXPIRED_COUNT_MESSAGE = {
+  title: "Read the rig’s counter again",
+  detail: "The typed count was too old to set the strokes.",
+} as const satisfies Message;
 
 interface NextStepText {
   /** "Next:" */
@@ -40,36 +42,6 @@ interface NextStepText {
 
 /** How long the comparison of drill pipe pressure with ICP is asked for. */
 const START_UP_MINUTES = 2;
-
-const COUNTER_REQUEST = "The monitor was interrupted, so its count may be wrong. Set strokes from the rig’s counter.";
-const CARRIED_OVER_COUNTER_REQUEST = "Pumping began on the previous sheet. Set strokes from the rig’s counter.";
-
-/** Returns what stands in place of a scheduled pressure. */
-export function describeMonitorStatus({ monitor: { log, steps }, counter, progress }: LiveMonitorProps): MonitorStatus {
-  const lastEvent = log.events.at(-1);
-  if (lastEvent && hasKillEnded(log.events))
-    return { icon: "flag-checkered", title: "Kill ended", detail: formatDateTime(lastEvent.timestamp) };
-
-  const title = counter.isPumping ? "Check the counter" : "Pumps off";
-  if (counter.needsRigCounter) {
-    const detail = lastEvent?.kind === "carriedOver" ? CARRIED_OVER_COUNTER_REQUEST : COUNTER_REQUEST;
-    return { icon: "counter", title, detail, isWarning: true };
-  }
-  if (progress.stage.name === "riser" && progress.isStageComplete)
-    return {
-      icon: "waves-arrow-up",
-      title: "Riser displaced",
-      detail: "Check that kill mud returns before the BOP is opened.",
-    };
-  if (counter.isPumping)
-    return { icon: "waves-arrow-up", title: "Displacing the riser", detail: steps.displaceRiser.detail };
-
-  const isWaitingToPump = !progress.isStageComplete && progress.stage.name !== "riser";
-  const detail = isWaitingToPump
-    ? `To circulate, ${uncapitalizeLabel(steps.startPump.detail)} Then tap Pumps on.`
-    : steps[progress.step.phase].detail;
-  return { icon: "pause-circle-outline", title, detail };
-}
 
 function describeNextAction({ monitor: { formatter }, progress: { step, nextStep } }: LiveMonitorProps): string {
   if (nextStep?.startPressure === undefined) return "zero the counter";
@@ -90,22 +62,16 @@ export function describeNextStep(props: LiveMonitorProps): NextStepText {
   return {
     prefix: "Next:",
     action: describeNextAction(props),
-    timing: `at ${strokesText} strokes, in ${formatTimer(target.remainingMinutes)}`,
+    timing: `at ${strokesText}${NO_BREAK_SPACE}strokes, in${NO_BREAK_SPACE}${formatTimer(target.remainingMinutes)}`,
   };
 }
 
-function listCurrentStepNames({ monitor: { plan, log }, counter, progress }: LiveMonitorProps): KillStepName[] {
-  const { stage, step, scheduledPressure } = progress;
-  const isStartUp = stage === plan.stages[0] && counter.strokes < START_UP_MINUTES * plan.spm;
-  if (scheduledPressure !== undefined) return isStartUp ? ["checkIcp", step.phase] : [step.phase];
-
-  const firstKillMudStage = plan.stages.find(({ name }) => name !== "firstCirculation");
-  return stage === firstKillMudStage && counter.strokes === 0 && !hasKillEnded(log.events) ? ["weightUp"] : [];
-}
-
-/** Returns the steps that apply now. Those that name a circulating pressure are left out while none is shown. */
-export function listCurrentSteps(props: LiveMonitorProps): KillStep[] {
-  return listCurrentStepNames(props).map((name) => props.monitor.steps[name]);
+/** Returns the step that the crew must act on now, while a pressure is scheduled. */
+export function findDueStep({ monitor: { plan, steps }, counter, progress }: LiveMonitorProps): KillStep | undefined {
+  if (progress.scheduledPressure === undefined) return undefined;
+  if (progress.isStageComplete) return steps[progress.step.phase];
+  const isStartUp = progress.stage === plan.stages[0] && counter.strokes < START_UP_MINUTES * plan.spm;
+  return isStartUp ? steps.checkIcp : undefined;
 }
 
 /** Returns whether the well holds an influx, and all of it is above the shoe. */

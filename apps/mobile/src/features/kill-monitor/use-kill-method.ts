@@ -1,21 +1,23 @@
 import {
   createKillPlan,
   getFirstStageName,
+  hasPumpedKillMud,
   hasPumpingBegun,
+  isKillUnderway,
   KILL_METHODS,
   type KillMethod,
   type KillPlan,
 } from "@standpipe/engine";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { useRouteKillSheet } from "../../components/kill-sheet-scope";
+import { useRouteKillSheet, type RouteKillSheet } from "../../components/kill-sheet-scope";
 import { useAppStore } from "../../state/app-store-context";
 import { commitKillLog } from "../../state/unsaved-records";
 import type { KillLog } from "../../storage/schemas/kill-log";
 
 export interface KillMethodSelection {
   readonly method: KillMethod;
-  /** The first pump or stroke event fixes the method. */
+  /** The first pump or stroke event fixes the method, and so does kill mud in a kill that this sheet continues. */
   readonly isFixed: boolean;
   readonly selectMethod: (method: KillMethod) => void;
 }
@@ -31,14 +33,23 @@ function moveLogToPlan(log: KillLog, plan: KillPlan): KillLog {
   };
 }
 
-/** The method of the route's sheet: its log's, or else the selected one, the route's or the replaced sheet's. */
+function findFixedMethod({ log, previousLog }: RouteKillSheet): KillMethod | undefined {
+  if (log && hasPumpingBegun(log.events)) return log.method;
+  if (previousLog && isKillUnderway(previousLog.events) && hasPumpedKillMud(previousLog.events))
+    return previousLog.method;
+  return undefined;
+}
+
+/** The method of the route's sheet: the fixed one, its log's, the selected one, the route's or the replaced sheet's. */
 export function useKillMethod(): KillMethodSelection {
-  const { sheet, results, log, previousLog } = useRouteKillSheet();
+  const routeSheet = useRouteKillSheet();
+  const { sheet, results, log, previousLog } = routeSheet;
   const parameters = useLocalSearchParams<{ method?: string }>();
   const appStore = useAppStore();
   // A screen stays mounted when a replacement takes over its route.
   const [methodsBySheetId, setMethodsBySheetId] = useState<Readonly<Record<string, KillMethod>>>({});
   const routeMethod = KILL_METHODS.find((name) => name === parameters.method);
+  const fixedMethod = findFixedMethod(routeSheet);
 
   function selectMethod(method: KillMethod): void {
     setMethodsBySheetId({ [sheet.id]: method });
@@ -48,8 +59,9 @@ export function useKillMethod(): KillMethodSelection {
   }
 
   return {
-    method: log?.method ?? methodsBySheetId[sheet.id] ?? routeMethod ?? previousLog?.method ?? "waitAndWeight",
-    isFixed: log !== undefined && hasPumpingBegun(log.events),
+    method:
+      fixedMethod ?? log?.method ?? methodsBySheetId[sheet.id] ?? routeMethod ?? previousLog?.method ?? "waitAndWeight",
+    isFixed: fixedMethod !== undefined,
     selectMethod,
   };
 }

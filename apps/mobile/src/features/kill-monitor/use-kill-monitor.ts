@@ -1,5 +1,6 @@
 import {
   forecastCasingPressure,
+  isKillUnderway,
   listCarriedOverEvents,
   type KillPlan,
   type KillProgress,
@@ -20,6 +21,8 @@ export interface KillMonitor extends LogChartSource {
   readonly figures: SheetFigures;
   readonly steps: Readonly<Record<KillStepName, KillStep>>;
   readonly formatter: QuantityFormatter;
+  /** Whether pumping began by the other method, on the sheet that this one replaces. */
+  readonly hasMethodChanged: boolean;
 }
 
 export interface MonitorProps {
@@ -45,6 +48,7 @@ export function useKillMonitor(plan: KillPlan): KillMonitor {
     plan,
     figures,
     formatter,
+    hasMethodChanged: previousLog !== undefined && isKillUnderway(previousLog.events) && previousLog.method !== method,
     steps: describeKillSteps(data, figures, display),
     log: log ?? { id: sheet.id, wellId: sheet.wellId, method, events: initialEvents, readings: [] },
     forecastSamples: forecastResult.ok ? forecastResult.value.forecastSamples : undefined,

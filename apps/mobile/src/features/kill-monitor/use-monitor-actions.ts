@@ -20,6 +20,8 @@ export interface BlankReading {
 interface MonitorActions {
   readonly logAction: (action: KillAction) => void;
   readonly confirmKillEnd: () => Promise<void>;
+  /** Starts a gap, so that no pressure is shown until the strokes are set. */
+  readonly requireRigCounter: () => void;
   readonly createBlankReading: () => BlankReading;
   /** Logs `action` after the reading. Resolves to undefined if the log was stored. */
   readonly saveReading: (reading: KillReading, action?: KillAction) => Promise<WriteError | undefined>;
@@ -71,6 +73,8 @@ export function useMonitorActions({ plan, log: renderedLog }: KillMonitor): Moni
     confirmKillEnd: async () => {
       if (await requestConfirmation(END_PROMPT)) logAction({ kind: "ended" });
     },
+
+    requireRigCounter: () => setMonitorClock(appStore, sheetId, { timestamp: getTimestamp(), hasGap: true }),
 
     createBlankReading: () => {
       const { events } = getCurrentLog();

@@ -5,12 +5,15 @@ import { KickButton } from "../../components/kick-button";
 import { StorageNotice } from "../../components/storage-notice";
 import { useRouteWell } from "../../components/well-scope";
 import { findReplacementId } from "../../state/kill-sheets";
+import { useActiveKills } from "../../state/use-kill-logs";
 import { useKillSheetEntries } from "../../state/use-kill-sheet-entries";
+import { ActiveKillList } from "../kill-monitor";
 import { PreKickSections, ReadinessNotice } from "../pre-kick";
 import { KillSheetListItem } from "./components/kill-sheet-list-item";
 
 export function KillSheetsScreen(): ReactElement {
   const well = useRouteWell();
+  const hasActiveKill = useActiveKills(well.id).length > 0;
   const entries = useKillSheetEntries()
     .filter(({ sheet }) => sheet.wellId === well.id)
     .sort(
@@ -22,8 +25,9 @@ export function KillSheetsScreen(): ReactElement {
   return (
     <Screen>
       <StorageNotice />
-      <KickButton wellId={well.id} />
-      <ReadinessNotice well={well} />
+      <ActiveKillList wellId={well.id} />
+      <KickButton wellId={well.id} isSecondary={hasActiveKill} />
+      {!hasActiveKill && <ReadinessNotice well={well} />}
       <Section title="Kill sheets">
         <ListCard>
           {entries.map((entry) => (

@@ -1,5 +1,5 @@
 import {
-  calculateKillProgress,
+  compareReadingWithSchedule,
   createKillPlan,
   createQuantityFormatter,
   forecastCasingPressure,
@@ -48,9 +48,10 @@ function createChartBlocks(source: LogChartSource, formatter: QuantityFormatter)
 }
 
 function formatScheduledPressure(plan: KillPlan, reading: KillReading, { formatQuantity }: QuantityFormatter): string {
-  const { scheduledPressure, step } = calculateKillProgress(plan, { ...reading, needsRigCounter: false });
-  if (scheduledPressure === undefined) return "";
-  return `${step.phase === "holdCasingPressure" ? "casing " : ""}${formatQuantity(scheduledPressure, "pressure").value}`;
+  const comparison = compareReadingWithSchedule(plan, reading);
+  if (!comparison) return "";
+  const { value } = formatQuantity(comparison.scheduledPressure, "pressure");
+  return comparison.gaugeName === "casingPressure" ? `casing ${value}` : value;
 }
 
 function createNoteRow(note: string): ReportBlock {

@@ -1,4 +1,11 @@
-import type { KillEvent, KillEventKind, KillPlan, KillStageName } from "@standpipe/engine";
+import {
+  compareReadingWithSchedule,
+  type KillEvent,
+  type KillEventKind,
+  type KillPlan,
+  type KillStageName,
+  type QuantityFormatter,
+} from "@standpipe/engine";
 import type { KillLog, KillReading } from "../../storage/schemas/kill-log";
 
 const STAGE_LABELS: Readonly<Record<KillStageName, string>> = {
@@ -36,6 +43,21 @@ export interface LogEntry extends Pick<KillEvent, "timestamp" | "stageName" | "s
 
 export function getStageLabel({ method }: Pick<KillPlan, "method">, stageName: KillStageName): string {
   return method === "drillers" && stageName === "killCirculation" ? "Second circulation" : STAGE_LABELS[stageName];
+}
+
+/** Returns "Drill pipe 40 psi below schedule", or undefined without a scheduled pressure or its gauge's reading. */
+export function describeScheduleDifference(
+  plan: KillPlan,
+  reading: KillReading,
+  { formatText }: QuantityFormatter,
+): string | undefined {
+  const comparison = compareReadingWithSchedule(plan, reading);
+  if (comparison?.difference === undefined) return undefined;
+
+  const { label } = READING_VALUES[comparison.gaugeName];
+  const differenceText = formatText(Math.abs(comparison.difference), "pressure");
+  if (differenceText === formatText(0, "pressure")) return `${label} on schedule`;
+  return `${label} ${differenceText} ${comparison.difference > 0 ? "above" : "below"} schedule`;
 }
 
 /** Returns the events and the readings in the order in which they were logged. */

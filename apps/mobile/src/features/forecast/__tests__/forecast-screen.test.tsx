@@ -16,6 +16,17 @@ test("opens from the kill sheet", async () => {
   expect(screen.getByText("The shoe is forecast to stay below leak-off with both methods")).toBeOnTheScreen();
 });
 
+// Shoe pressure peaks at 9550 psi, and leak-off is 0.052 * LOT * 12500.
+test.each([
+  [14.6, /The shoe may break down/],
+  [14.8, /The shoe has little margin/],
+  [16.8, /Peak casing and shoe pressure/],
+])("with a LOT of %d ppg its link reads %s", async (lotEmw, expectedText) => {
+  await renderApp("/kill-sheets/tapered", [addPreparedWell("tapered"), addSampleKillSheet("tapered", { lotEmw })]);
+
+  expect(screen.getByRole("button", { name: /Forecast/ })).toHaveTextContent(expectedText);
+});
+
 test("shows the peak shoe pressure and its margin to leak-off", async () => {
   await openForecast("tapered");
 

@@ -34,7 +34,7 @@ export function FluidExplorer({ sheet, forecasts }: ForecastViewProps): ReactEle
           onChange={(fraction) => setSelectedStrokes(fraction * totalStrokes)}
         />
       </Card>
-      <KillFluidPanel well={sheet.snapshot} fluids={sample}>
+      <KillFluidPanel well={sheet.snapshot} fluids={sample} stackedTilePosition="below">
         <ValueTile label="Casing pressure" quantity={formatQuantity(sample.casingPressure, "pressure")} />
         <ValueTile label="Shoe pressure" quantity={formatQuantity(sample.shoePressure, "pressure")} />
         <ValueTile label="Pit gain" quantity={formatQuantity(sample.pitGain, "volume")} />

@@ -1,19 +1,30 @@
 import { ListRow } from "@standpipe/ui";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, useMemo, type ReactElement } from "react";
+import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
+import type { KillSheet } from "../../../storage/schemas/kill-sheet";
+import { describeShoeRisk } from "../forecast-messages";
+import { forecastBothMethods } from "../method-forecasts";
 
-interface ForecastLinkProps {
-  readonly sheetId: string;
+function forecastShoeWarning(sheet: KillSheet): string | undefined {
+  const result = forecastBothMethods(sheet.snapshot, sheet);
+  return result.ok ? describeShoeRisk(result.value)?.title : undefined;
 }
 
-/** A row of a ListCard. */
-export function ForecastLink({ sheetId }: ForecastLinkProps): ReactElement {
+/** A row of a ListCard that leads to the forecast of the route's sheet, and shows any risk to the shoe. */
+export function ForecastLink(): ReactElement {
+  const { sheet } = useRouteKillSheet();
+  // A large well's forecast is slow, so it runs after the screen has rendered.
+  const deferredSheet = useDeferredValue(sheet, null);
+  const shoeWarning = useMemo(() => (deferredSheet ? forecastShoeWarning(deferredSheet) : undefined), [deferredSheet]);
+
   return (
     <ListRow
       icon="chart-bell-curve"
       title="Forecast"
-      description="Peak casing and shoe pressure"
-      onPress={() => router.navigate(`/kill-sheets/${sheetId}/forecast`)}
+      description={shoeWarning ?? "Peak casing and shoe pressure"}
+      hasWarning={shoeWarning !== undefined}
+      onPress={() => router.navigate(`/kill-sheets/${sheet.id}/forecast`)}
     />
   );
 }

@@ -26,6 +26,7 @@ export function MethodComparison({ sheet, forecasts }: ForecastViewProps): React
   const inputs = createInputFigures(data);
   const methodFigures = KILL_METHODS.map((method) => ({
     label: KILL_METHOD_LABELS[method],
+    reachesLeakOff: forecasts[method].shoeOutcome === "reachesLeakOff",
     ...createForecastFigures(forecasts, method, inputs),
   }));
   const openChokeNotice = describeOpenChoke(forecasts, formatter);
@@ -43,13 +44,14 @@ export function MethodComparison({ sheet, forecasts }: ForecastViewProps): React
       </Section>
       <Section title="Peak shoe pressure">
         <FigureTileRow>
-          {methodFigures.map(({ label, peakShoePressure, shoeMargin }) => (
+          {methodFigures.map(({ label, peakShoePressure, shoeMargin, reachesLeakOff }) => (
             <FigureTile
               key={label}
               figure={peakShoePressure}
               secondaryFigure={shoeMargin}
               shortLabel={label}
               note={describeShoeMargin(shoeMargin.value, formatter)}
+              hasWarning={reachesLeakOff}
             />
           ))}
         </FigureTileRow>

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { addSampleKillLog } from "../../../../../../dev/scenarios/sample-kill-log";
 import {
   addPreparedWell,
+  addSampleKillSheet,
   createSeededServices,
   fillFields,
   getField,
@@ -14,6 +16,7 @@ import {
 import { selectUnitPreset } from "../../../state/settings";
 import { LOGGED_KILL, MONITOR_URL, READING, SHEET_URL, WELL_CHANGE } from "./logged-kill";
 import {
+  endKill,
   getScheduledPressure,
   getStoredLog,
   logReading,
@@ -88,6 +91,79 @@ describe("a reading", () => {
     await logReading({ "Casing pressure": "1500", Strokes: strokes });
 
     expect(screen.getByText(expectedNote)).toBeOnTheScreen();
+  });
+
+  test("over MAASP raises an alert while the influx is below the shoe", async () => {
+    await startKill();
+
+    await logReading({ "Casing pressure": "1500", Strokes: "100" });
+
+    expect(screen.getByRole("alert", { name: /^The shoe may break down/ })).toHaveTextContent(/1500 psi.*1419 psi/);
+  });
+
+  test("over MAASP raises no alert once the influx is above the shoe", async () => {
+    await startKill();
+
+    await logReading({ "Casing pressure": "1500", Strokes: "2500" });
+
+    expect(screen.queryByText(/^The shoe may break down/)).toBeNull();
+  });
+
+  test("under MAASP clears the alert", async () => {
+    await startKill();
+    await logReading({ "Casing pressure": "1500" });
+
+    await logReading({ "Casing pressure": "900" });
+
+    expect(screen.queryByText(/^The shoe may break down/)).toBeNull();
+  });
+
+  test.each([
+    ["850", "Drill pipe 40 psi below schedule"],
+    ["890", "Drill pipe on schedule"],
+    ["915", "Drill pipe 25 psi above schedule"],
+  ])("of %s psi is compared with the scheduled 890 psi", async (pressure, expectedText) => {
+    await startKill();
+
+    await logReading({ "Drill pipe pressure": pressure, Strokes: "840" });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("is compared by casing pressure while that is held", async () => {
+    await renderApp(MONITOR_URL, [
+      ...LOGGED_KILL,
+      addSampleKillLog("vertical", "drillers", { stageName: "killCirculation", strokes: 840 }, [READING]),
+    ]);
+
+    // 690 - 520
+    expect(screen.getByText("Casing 170 psi above schedule")).toBeOnTheScreen();
+  });
+
+  test("is not compared with the schedule when shut in", async () => {
+    await openMonitor();
+
+    await logReading({ "Drill pipe pressure": "520" });
+
+    expect(screen.queryByText(/(above|below|on) schedule/)).toBeNull();
+  });
+
+  test("shows the scheduled pressure for the strokes in its form", async () => {
+    await startKill();
+    await pressControl("Log reading");
+
+    await fillFields({ Strokes: "840" });
+
+    expect(screen.getByLabelText("Scheduled drill pipe pressure at 840 strokes, 890 psi")).toBeOnTheScreen();
+  });
+
+  test("shows no scheduled pressure in a form that stayed open through a gap", async () => {
+    const services = await startKill();
+    await pressControl("Log reading");
+
+    await shiftClock(services, 20);
+
+    expect(screen.queryByText(/^Scheduled/)).toBeNull();
   });
 
   test("is plotted over the schedule and the forecast", async () => {
@@ -226,14 +302,65 @@ describe("the kill report", () => {
   });
 });
 
+describe("the end of a kill", () => {
+  const OFFER = { name: "Set mud weight to 11.0 ppg" };
+
+  test("offers to set the well's mud weight to the kill mud that was pumped", async () => {
+    const { store } = await renderApp(MONITOR_URL, LOGGED_KILL);
+    await endKill();
+
+    await pressControl(OFFER.name);
+
+    expect(store.readRecords("wells")).toMatchObject([{ mudWeight: 11 }]);
+  });
+
+  test("offers no mud weight to a well that already has it", async () => {
+    await renderApp(MONITOR_URL, [...LOGGED_KILL, WELL_CHANGE]);
+
+    await endKill();
+
+    expect(screen.queryByRole("button", OFFER)).toBeNull();
+  });
+
+  test("offers no mud weight after original mud alone", async () => {
+    await runClock(await startKill({ methodLabel: "Driller’s" }), 10);
+
+    await endKill();
+
+    expect(screen.queryByRole("button", OFFER)).toBeNull();
+  });
+});
+
+describe("the Kill Sheets tab", () => {
+  test("leads to the well's kill in progress instead of calling the well ready", async () => {
+    await renderApp("/wells/vertical/kill-sheets", LOGGED_KILL);
+    expect(screen.queryByText("Ready for a kick")).toBeNull();
+
+    await pressControl(/Wait and Weight · Pumps\son/);
+
+    expect(screen.getByText("Kill Monitor")).toBeOnTheScreen();
+  });
+
+  test("ignores the kill of another well", async () => {
+    await renderApp("/wells/vertical/kill-sheets", [
+      addPreparedWell("vertical"),
+      addPreparedWell("tapered"),
+      addSampleKillSheet("tapered"),
+      addSampleKillLog("tapered", "waitAndWeight", { stageName: "killCirculation", strokes: 840 }),
+    ]);
+
+    expect(screen.queryByText("Kill in progress")).toBeNull();
+    expect(screen.getByText("Ready for a kick")).toBeOnTheScreen();
+  });
+});
+
 test("opening the monitor creates no log", async () => {
   expect(getStoredLog(await openMonitor())).toBeUndefined();
 });
 
 test("Home does not lead back to a kill that has ended", async () => {
   await startKill();
-  await pressControl("End");
-  await pressControl("End kill");
+  await endKill();
 
   await navigateTo("/");
 
@@ -242,8 +369,7 @@ test("Home does not lead back to a kill that has ended", async () => {
 
 test("an ended kill can be resumed at its last count", async () => {
   await runClock(await startKill(), 28);
-  await pressControl("End");
-  await pressControl("End kill");
+  await endKill();
 
   await pressControl("Resume kill");
   await pressControl("Pumps on");

@@ -1,4 +1,5 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import {
   addPreparedWell,
   addSampleKillSheet,
@@ -46,6 +47,16 @@ export async function shiftClock({ clock }, minutes) {
   await advanceTimers(TICK_MILLISECONDS);
 }
 
+/** Calls every AppState listener that was added since the mock was last cleared. */
+export function moveAppToBackground() {
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener("background")));
+}
+
+export async function endKill() {
+  await pressControl("End");
+  await pressControl("End kill");
+}
+
 export async function setStrokes(text) {
   await pressControl("Set strokes");
   await fillFields({ "Rig counter": text });
@@ -60,6 +71,14 @@ export async function logReading(textsByLabel) {
 
 export function getScheduledPressure() {
   return getFigureText("Scheduled drill pipe pressure");
+}
+
+/** Returns "840 of 1680 to bit". */
+export function getStrokesText() {
+  return screen
+    .getByLabelText(/^Strokes, estimated/)
+    .props["aria-label"].split(", ")
+    .at(-1);
 }
 
 export function getStoredLog({ store }) {

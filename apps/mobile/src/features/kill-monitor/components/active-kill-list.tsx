@@ -1,25 +1,17 @@
-import { hasKillEnded } from "@standpipe/engine";
 import { Icon, Text } from "@standpipe/ui";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { KILL_METHOD_LABELS } from "../../../presentation/labels";
-import { findReplacementId } from "../../../state/kill-sheets";
-import { useKillLogs } from "../../../state/use-kill-logs";
-import { useKillSheetEntries } from "../../../state/use-kill-sheet-entries";
+import { NO_BREAK_SPACE } from "../../../presentation/text-formats";
+import { useActiveKills, type ActiveKill } from "../../../state/use-kill-logs";
 import { useWellRecord } from "../../../state/use-wells";
-import type { KillLog } from "../../../storage/schemas/kill-log";
 
-interface ActiveKillCardProps {
-  readonly sheetId: string;
-  readonly log: KillLog;
-}
-
-function ActiveKillCard({ sheetId, log }: ActiveKillCardProps): ReactNode {
+function ActiveKillCard({ sheetId, log }: ActiveKill): ReactNode {
   const well = useWellRecord(log.wellId);
   if (!well) return null;
 
-  const pumpState = log.events.at(-1)?.isPumping ? "Pumps on" : "Pumps off";
+  const pumpState = `Pumps${NO_BREAK_SPACE}${log.events.at(-1)?.isPumping ? "on" : "off"}`;
   return (
     <Pressable
       role="button"
@@ -43,13 +35,12 @@ function ActiveKillCard({ sheetId, log }: ActiveKillCardProps): ReactNode {
   );
 }
 
-/** Leads back to each kill that has a log and has not been ended, on its newest sheet. */
-export function ActiveKillList(): ReactElement[] {
-  const sheetEntries = useKillSheetEntries();
-  const logs = useKillLogs();
-  return sheetEntries.flatMap(({ sheet }) => {
-    const log = logs.find(({ id }) => id === sheet.id) ?? logs.find(({ id }) => id === sheet.previousSheetId);
-    if (!log || hasKillEnded(log.events) || findReplacementId(sheetEntries, sheet.id) !== undefined) return [];
-    return <ActiveKillCard key={sheet.id} sheetId={sheet.id} log={log} />;
-  });
+interface ActiveKillListProps {
+  /** Limits the list to one well. */
+  readonly wellId?: string;
+}
+
+/** Leads back to the monitor of each kill in progress. */
+export function ActiveKillList({ wellId }: ActiveKillListProps): ReactElement[] {
+  return useActiveKills(wellId).map((kill) => <ActiveKillCard key={kill.sheetId} {...kill} />);
 }

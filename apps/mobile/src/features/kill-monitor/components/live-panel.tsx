@@ -1,12 +1,21 @@
-import { calculateElapsedMinutes, calculateKillProgress, hasKillEnded, readStrokeCounter } from "@standpipe/engine";
+import {
+  calculateElapsedMinutes,
+  calculateKillProgress,
+  hasKillEnded,
+  isKillUnderway,
+  readStrokeCounter,
+} from "@standpipe/engine";
 import { DataTable, Notice, Section } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { formatDuration } from "../../../presentation/time-formats";
-import { isChokeFullyOpen, listCurrentSteps, MILESTONE_LABELS } from "../monitor-messages";
+import { findDueStep, isChokeFullyOpen, MILESTONE_LABELS } from "../monitor-messages";
 import type { LiveMonitorProps, MonitorProps } from "../use-kill-monitor";
 import { useMonitorClock } from "../use-monitor-clock";
 import { useStepHaptic } from "../use-monitor-feedback";
+import { MaaspNotice } from "./maasp-notice";
+import { MudWeightOffer } from "./mud-weight-offer";
 import { PressureCard } from "./pressure-card";
+import { SheetWarningLink } from "./sheet-warnings";
 import { StatusCard } from "./status-card";
 import { StrokesCard } from "./strokes-card";
 import { UnsavedLogNotice } from "./unsaved-log-notice";
@@ -32,16 +41,16 @@ function MilestoneTable({ monitor: { formatter }, progress }: LiveMonitorProps):
 
 /** The part of the monitor that renders on each tick. */
 export function LivePanel({ monitor }: MonitorProps): ReactElement {
-  const { plan, log } = monitor;
+  const { plan, log, steps } = monitor;
   const clock = useMonitorClock(log.id);
   const counter = readStrokeCounter(plan, log.events, clock);
   const progress = calculateKillProgress(plan, counter);
   useStepHaptic(counter, progress);
 
   const props = { monitor, counter, progress };
-  const { scheduledPressure, isStageComplete } = progress;
-  const stepNotices = listCurrentSteps(props).map((step) => <Notice key={step.title} severity="info" {...step} />);
-  const isActionDue = isStageComplete || !counter.isPumping;
+  const { scheduledPressure, isStageComplete, step } = progress;
+  const dueStep = findDueStep(props);
+  const hasEnded = hasKillEnded(log.events);
 
   return (
     <>
@@ -50,7 +59,8 @@ export function LivePanel({ monitor }: MonitorProps): ReactElement {
       ) : (
         <PressureCard {...props} pressure={scheduledPressure} />
       )}
-      {isActionDue && stepNotices}
+      {hasEnded ? <MudWeightOffer monitor={monitor} /> : <MaaspNotice {...props} />}
+      {dueStep && <Notice severity="info" {...dueStep} />}
       <StrokesCard {...props} />
       <UnsavedLogNotice sheetId={log.id} />
       {isChokeFullyOpen(props) && (
@@ -60,9 +70,10 @@ export function LivePanel({ monitor }: MonitorProps): ReactElement {
           detail="Choke line friction then raises drill pipe pressure above the schedule. A slower rate reduces this."
         />
       )}
+      {isKillUnderway(log.events) && <SheetWarningLink monitor={monitor} />}
       <WellPanel {...props} elapsedMinutes={calculateElapsedMinutes(log.events, clock.timestamp)} />
-      {!isActionDue && stepNotices}
-      {!hasKillEnded(log.events) && <MilestoneTable {...props} />}
+      {scheduledPressure !== undefined && !isStageComplete && <Notice severity="info" {...steps[step.phase]} />}
+      {!hasEnded && <MilestoneTable {...props} />}
     </>
   );
 }

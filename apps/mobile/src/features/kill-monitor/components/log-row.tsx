@@ -1,8 +1,14 @@
-import type { QuantityFormatter } from "@standpipe/engine";
+import type { KillPlan, QuantityFormatter } from "@standpipe/engine";
 import { Caption, Icon, Text, ValueText, WrappingRow } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { READING_VALUE_NAMES, READING_VALUES, type LogEntry } from "../../../presentation/kill-log/log-entries";
+import {
+  describeScheduleDifference,
+  getStageLabel,
+  READING_VALUE_NAMES,
+  READING_VALUES,
+  type LogEntry,
+} from "../../../presentation/kill-log/log-entries";
 import { formatClockTime } from "../../../presentation/time-formats";
 import type { KillReading } from "../../../storage/schemas/kill-log";
 
@@ -10,15 +16,15 @@ const MINIMUM_VALUE_WIDTH = 76;
 
 interface LogRowProps {
   readonly entry: LogEntry;
-  /** Shown after the strokes. */
-  readonly stageLabel: string | undefined;
+  readonly plan: KillPlan;
   readonly formatter: QuantityFormatter;
   readonly onReadingPress: (reading: KillReading) => void;
 }
 
-export function LogRow({ entry, stageLabel, formatter, onReadingPress }: LogRowProps): ReactElement {
-  const { label, timestamp, strokes, reading } = entry;
+export function LogRow({ entry, plan, formatter, onReadingPress }: LogRowProps): ReactElement {
+  const { label, timestamp, stageName, strokes, reading } = entry;
   const { formatQuantity, formatText } = formatter;
+  const stageLabel = plan.stages.length > 1 ? getStageLabel(plan, stageName) : undefined;
   const contextTexts = [formatClockTime(timestamp), formatText(strokes, "strokes"), stageLabel].filter(Boolean);
   const heading = (
     <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
@@ -39,10 +45,11 @@ export function LogRow({ entry, stageLabel, formatter, onReadingPress }: LogRowP
     return value === undefined ? [] : { ...READING_VALUES[name], value };
   });
   const valueTexts = values.map((item) => `${item.label} ${formatText(item.value, item.quantity, "entered")}`);
+  const differenceText = describeScheduleDifference(plan, reading, formatter);
   return (
     <Pressable
       role="button"
-      aria-label={[label, ...contextTexts, ...valueTexts, reading.note].filter(Boolean).join(", ")}
+      aria-label={[label, ...contextTexts, ...valueTexts, differenceText, reading.note].filter(Boolean).join(", ")}
       accessibilityHint="Opens the reading for correction"
       className="gap-1 px-4 py-3 active:bg-input"
       onPress={() => onReadingPress(reading)}
@@ -59,6 +66,7 @@ export function LogRow({ entry, stageLabel, formatter, onReadingPress }: LogRowP
           </View>
         ))}
       </WrappingRow>
+      {differenceText !== undefined && <Caption variant="captionStrong">{differenceText}</Caption>}
       {reading.note !== undefined && <Text>{reading.note}</Text>}
     </Pressable>
   );

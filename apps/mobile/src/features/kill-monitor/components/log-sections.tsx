@@ -2,7 +2,7 @@ import { ListCard, ListRow, Section } from "@standpipe/ui";
 import { useState, type ReactElement } from "react";
 import { ChartCard } from "../../../components/chart-card";
 import { listLogCharts } from "../../../presentation/kill-log/log-charts";
-import { getStageLabel, listLogEntries } from "../../../presentation/kill-log/log-entries";
+import { listLogEntries } from "../../../presentation/kill-log/log-entries";
 import type { KillReading } from "../../../storage/schemas/kill-log";
 import type { MonitorProps } from "../use-kill-monitor";
 import { LogRow } from "./log-row";
@@ -30,13 +30,7 @@ export function LogList({ monitor }: MonitorProps): ReactElement {
     <Section title="Log">
       <ListCard>
         {visibleEntries.map((entry) => (
-          <LogRow
-            key={entry.key}
-            entry={entry}
-            stageLabel={plan.stages.length > 1 ? getStageLabel(plan, entry.stageName) : undefined}
-            formatter={formatter}
-            onReadingPress={setEditedReading}
-          />
+          <LogRow key={entry.key} entry={entry} plan={plan} formatter={formatter} onReadingPress={setEditedReading} />
         ))}
         {visibleEntries.length < entries.length && (
           <ListRow

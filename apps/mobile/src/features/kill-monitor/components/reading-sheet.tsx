@@ -4,13 +4,17 @@ import { useState, type ReactElement } from "react";
 import type { FormValues } from "../../../components/form/field-definitions";
 import { FieldRow } from "../../../components/form/field-row";
 import { FormSheet } from "../../../components/form/form-sheet";
-import { useAppForm } from "../../../components/form/use-app-form";
+import { useAppForm, useFormValue } from "../../../components/form/use-app-form";
 import { describeUnsavedLog } from "../../../presentation/storage-messages";
 import { formatClockTime } from "../../../presentation/time-formats";
+import { useAppState } from "../../../state/app-store-context";
 import type { KillReading } from "../../../storage/schemas/kill-log";
-import { createStageField, findReadingIssue, READING_FIELDS } from "../monitor-forms";
+import { createStageField, findReadingIssue, READING_FIELDS, type ReadingFields } from "../monitor-forms";
+import { EXPIRED_COUNT_MESSAGE } from "../monitor-messages";
+import { useCountExpiry } from "../use-count-expiry";
 import type { MonitorProps } from "../use-kill-monitor";
 import { useMonitorActions } from "../use-monitor-actions";
+import { ScheduledPressureNote } from "./scheduled-pressure-note";
 
 interface ReadingSheetProps extends MonitorProps {
   readonly reading: KillReading;
@@ -27,16 +31,14 @@ export function ReadingSheet({
   needsRigCounter = false,
   onClose,
 }: ReadingSheetProps): ReactElement {
-  const { saveReading, confirmReadingDeletion } = useMonitorActions(monitor);
+  const { saveReading, requireRigCounter, confirmReadingDeletion } = useMonitorActions(monitor);
   const showToast = useToast();
+  const hasGap = useAppState(({ monitorClocks }) => monitorClocks[monitor.log.id]?.hasGap ?? true);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const [countedPosition, setCountedPosition] = useState<KillPosition | undefined>(
     needsRigCounter ? undefined : reading,
   );
-  const [fields] = useState(() => ({
-    stageName: createStageField(monitor.plan),
-    ...READING_FIELDS,
-  }));
+  const [fields] = useState<ReadingFields>(() => ({ stageName: createStageField(monitor.plan), ...READING_FIELDS }));
   const form = useAppForm({
     fields,
     unitSystem: monitor.sheet.snapshot.unitSystem,
@@ -47,12 +49,19 @@ export function ReadingSheet({
     },
     findIssue: findReadingIssue,
   });
+  const hasCountExpired = useCountExpiry(useFormValue(form, "strokes"));
 
-  async function handleSave({ pumpState, ...values }: FormValues<typeof fields>): Promise<boolean> {
+  async function handleSave({ pumpState, ...values }: FormValues<ReadingFields>): Promise<boolean> {
     const position = { stageName: values.stageName, strokes: values.strokes };
     const isCounted = position.stageName === countedPosition?.stageName && position.strokes === countedPosition.strokes;
     // Strokes that are typed into a new reading come from the rig's counter.
-    const action: KillAction | undefined = isCorrection || isCounted ? undefined : { kind: "strokesSet", position };
+    const hasRigCount = !isCorrection && !isCounted;
+    const isExpired = hasRigCount && hasCountExpired();
+    const action: KillAction | undefined = hasRigCount && !isExpired ? { kind: "strokesSet", position } : undefined;
+    if (isExpired) {
+      requireRigCounter();
+      showToast({ severity: "error", ...EXPIRED_COUNT_MESSAGE });
+    }
     setCountedPosition(position);
     const error = await saveReading({ ...reading, ...values, isPumping: pumpState === "on" }, action);
     // While saving is suspended, another attempt cannot succeed.
@@ -62,7 +71,7 @@ export function ReadingSheet({
     return false;
   }
 
-  async function handleContinue(values: FormValues<typeof fields>): Promise<boolean> {
+  async function handleContinue(values: FormValues<ReadingFields>): Promise<boolean> {
     await handleSave(values);
     onClose();
     return true;
@@ -76,6 +85,7 @@ export function ReadingSheet({
       onDelete={isCorrection ? () => confirmReadingDeletion(reading.id) : undefined}
       onClose={onClose}
     >
+      {(isCorrection || !hasGap) && <ScheduledPressureNote monitor={monitor} form={form} />}
       <FieldRow form={form} names={["drillPipePressure", "casingPressure"]} hasAutoFocus={!isCorrection} />
       <FieldRow form={form} names={["pitGain", "strokes"]} />
       {!isCorrection && <Caption>Strokes typed here also set the monitor’s count.</Caption>}

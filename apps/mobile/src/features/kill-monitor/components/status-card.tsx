@@ -1,8 +1,8 @@
 import { hasKillEnded, type KillStage } from "@standpipe/engine";
-import { Button, Icon, Text, useConfirmation } from "@standpipe/ui";
+import { Badge, Button, Icon, Text, useConfirmation } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { describeMonitorStatus } from "../monitor-messages";
+import { describeMonitorStatus } from "../monitor-status";
 import type { LiveMonitorProps, MonitorProps } from "../use-kill-monitor";
 import { useMonitorActions } from "../use-monitor-actions";
 
@@ -43,19 +43,25 @@ function NextStageButton({ monitor, nextStage }: NextStageButtonProps): ReactEle
 /** Stands in for the pressure card while there is no pressure to hold. */
 export function StatusCard(props: LiveMonitorProps): ReactElement {
   const { monitor, counter, progress } = props;
-  const { icon, title, detail, isWarning } = describeMonitorStatus(props);
+  const { icon, title, detail, instructions = [], isWarning } = describeMonitorStatus(props);
   const canLeaveStage =
     progress.isStageComplete && !counter.isPumping && !counter.needsRigCounter && !hasKillEnded(monitor.log.events);
 
   return (
     <View className={`min-h-40 justify-center gap-3 rounded-card p-4 ${isWarning ? "bg-warning-muted" : "bg-card"}`}>
       <View accessible role="alert" className="items-center gap-1">
-        <Icon name={icon} size={32} color={isWarning ? "warning" : "primary"} />
+        {icon && <Icon name={icon} size={32} color={isWarning ? "warning" : "primary"} />}
         <Text variant="figure" className="text-center">
           {title}
         </Text>
-        <Text className="text-center">{detail}</Text>
+        {detail !== undefined && <Text className="text-center">{detail}</Text>}
       </View>
+      {instructions.map((instruction, index) => (
+        <View key={instruction} accessible className="flex-row items-start gap-3">
+          <Badge label={String(index + 1)} />
+          <Text className="flex-1">{instruction}</Text>
+        </View>
+      ))}
       {canLeaveStage && <NextStageButton monitor={monitor} nextStage={progress.nextStage} />}
     </View>
   );

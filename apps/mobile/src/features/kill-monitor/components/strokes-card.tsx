@@ -39,22 +39,23 @@ export function StrokesCard({ monitor, counter, progress }: LiveMonitorProps): R
     ? `of ${formatter.formatQuantity(milestone.strokes, "strokes").value} to ${uncapitalizeLabel(MILESTONE_LABELS[milestone.name])}`
     : "";
   const hasStageLabel = plan.method === "drillers" || counter.stageName !== "killCirculation";
+  const hasEnded = hasKillEnded(log.events);
+  const idleStatus = hasEnded ? "Stopped" : "Paused";
+  const countStatus = counter.isPumping ? "Counting" : idleStatus;
 
   return (
     <View className="gap-2 rounded-card bg-card px-4 py-3">
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="shrink grow-[100] basis-44">
-          {hasStageLabel && (
-            <Caption variant="captionStrong" color="primary">
-              {getStageLabel(plan, counter.stageName)}
-            </Caption>
-          )}
+          <Caption variant="captionStrong" color={counter.isPumping ? "primary" : "foreground"}>
+            {hasStageLabel ? `${countStatus} · ${getStageLabel(plan, counter.stageName)}` : countStatus}
+          </Caption>
           <View accessible role="group" aria-label={`${label}, ${strokesText} ${targetText}`}>
             <Caption>{label}</Caption>
             <ValueText value={strokesText} unit={targetText} variant="largeFigure" />
           </View>
         </View>
-        {!hasKillEnded(log.events) && (
+        {!hasEnded && (
           <Button
             label="Set strokes"
             variant={counter.needsRigCounter ? "primary" : "secondary"}
