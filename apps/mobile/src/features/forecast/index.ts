@@ -1,1 +1,1 @@
-export { ForecastLink } from "./components/forecast-link";
+export { ForecastLink, ShoeRiskLink } from "./components/forecast-link";

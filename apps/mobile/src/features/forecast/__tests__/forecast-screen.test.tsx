@@ -16,15 +16,15 @@ test("opens from the kill sheet", async () => {
   expect(screen.getByText("The shoe is forecast to stay below leak-off with both methods")).toBeOnTheScreen();
 });
 
-// Shoe pressure peaks at 9550 psi, and leak-off is 0.052 * LOT * 12500.
+// Shoe pressure peaks at 9550 psi, and leak-off is 0.052 * LOT * 12500. A risk adds a link beside the key figures.
 test.each([
-  [14.6, /The shoe may break down/],
-  [14.8, /The shoe has little margin/],
-  [16.8, /Peak casing and shoe pressure/],
-])("with a LOT of %d ppg its link reads %s", async (lotEmw, expectedText) => {
+  [14.6, /The shoe may break down/, 2],
+  [14.8, /The shoe has little margin/, 2],
+  [16.8, /Peak casing and shoe pressure/, 1],
+])("with a LOT of %d ppg its link reads %s", async (lotEmw, name, expectedCount) => {
   await renderApp("/kill-sheets/tapered", [addPreparedWell("tapered"), addSampleKillSheet("tapered", { lotEmw })]);
 
-  expect(screen.getByRole("button", { name: /Forecast/ })).toHaveTextContent(expectedText);
+  expect(screen.getAllByRole("button", { name })).toHaveLength(expectedCount);
 });
 
 test("shows the peak shoe pressure and its margin to leak-off", async () => {

@@ -1,22 +1,13 @@
-import { ListRow } from "@standpipe/ui";
+import { ListCard, ListRow } from "@standpipe/ui";
 import { router } from "expo-router";
-import { useDeferredValue, useMemo, type ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useRouteKillSheet } from "../../../components/kill-sheet-scope";
-import type { KillSheet } from "../../../storage/schemas/kill-sheet";
-import { describeShoeRisk } from "../forecast-messages";
-import { forecastBothMethods } from "../method-forecasts";
-
-function forecastShoeWarning(sheet: KillSheet): string | undefined {
-  const result = forecastBothMethods(sheet.snapshot, sheet);
-  return result.ok ? describeShoeRisk(result.value)?.title : undefined;
-}
+import { useShoeWarning } from "../use-shoe-warning";
 
 /** A row of a ListCard that leads to the forecast of the route's sheet, and shows any risk to the shoe. */
 export function ForecastLink(): ReactElement {
   const { sheet } = useRouteKillSheet();
-  // A large well's forecast is slow, so it runs after the screen has rendered.
-  const deferredSheet = useDeferredValue(sheet, null);
-  const shoeWarning = useMemo(() => (deferredSheet ? forecastShoeWarning(deferredSheet) : undefined), [deferredSheet]);
+  const shoeWarning = useShoeWarning(sheet);
 
   return (
     <ListRow
@@ -26,5 +17,17 @@ export function ForecastLink(): ReactElement {
       hasWarning={shoeWarning !== undefined}
       onPress={() => router.navigate(`/kill-sheets/${sheet.id}/forecast`)}
     />
+  );
+}
+
+/** The forecast link on a card of its own, only while it has a warning. */
+export function ShoeRiskLink(): ReactNode {
+  const { sheet } = useRouteKillSheet();
+  const shoeWarning = useShoeWarning(sheet);
+  if (shoeWarning === undefined) return null;
+  return (
+    <ListCard>
+      <ForecastLink />
+    </ListCard>
   );
 }

@@ -6,6 +6,7 @@ import type { PumpingFigures } from "../../../presentation/figures/volume-figure
 import type { SheetData } from "../../../presentation/kill-sheet/sheet-data";
 import { CHOKE_LINE_NOTE } from "../../../presentation/kill-sheet/sheet-notices";
 import { useQuantityFormatter } from "../../../state/use-settings";
+import { ShoeRiskLink } from "../../forecast";
 import { MaaspCard } from "./maasp-card";
 import type { SheetViewProps } from "./sheet-view-props";
 import { SheetWarnings } from "./sheet-warnings";
@@ -52,6 +53,7 @@ export function KeyFigures({ data, figures }: SheetViewProps): ReactElement {
         {renderStrokesTile(segments.total, subsea ? `\n${CHOKE_LINE_NOTE}` : "")}
       </FigureTileRow>
       <MaaspCard data={data} figures={figures} />
+      <ShoeRiskLink />
     </>
   );
 }
