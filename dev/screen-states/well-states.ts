@@ -22,6 +22,12 @@ export const WELL_STATES: readonly ScreenState[] = [
   { name: "home-damaged-data", path: "/", scenario: "damaged-data" },
   { name: "home-empty", path: "/", scenario: "empty" },
   { name: "home-saving-paused", path: "/", scenario: "failing-reads" },
+  {
+    name: "home-not-saving",
+    path: "/",
+    scenario: "failing-reads",
+    prepare: (page) => tapControl(page, "Continue without saving"),
+  },
   { name: "home-swiped", ...HOME, prepare: (page) => swipeLeft(page, page.getByRole("button", { name: /^Redbank/ })) },
   { name: "well-form-new", ...NEW_WELL },
   {

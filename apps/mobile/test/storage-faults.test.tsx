@@ -49,16 +49,38 @@ async function pressTwice(name) {
   await advanceTimers();
 }
 
-describe("a read that fails", () => {
-  test("promises a kill sheet only for a well that opens", async () => {
+describe("continuing without saving after the wells could not be read", () => {
+  async function enterWellInMemory() {
     const services = createSeededServices(THREE_WELLS);
     services.store.failNextRead("wells");
-
     await launchApp(services);
+    await pressControl("Continue without saving");
+    await saveNewWell();
+    return services;
+  }
 
-    expect(screen.getByText(/calculators still work, and any well that opens can still print/)).toBeOnTheScreen();
+  test("prints a kill sheet for a newly entered well, marked as not saved", async () => {
+    const services = await enterWellInMemory();
+    await pressControl("Kill Sheets", "tab");
+    await pressControl(/^Kick/);
+
+    await calculateKick();
+    await pressControl("Print");
+
+    // 10 + 520 / (0.052 * 9000) = 11.11 ppg
+    expect(getPrintedText(services)).toMatch(/Not saved.*Kill mud weight 11\.2 ppg/);
   });
 
+  test("leaves the stored wells as they were", async () => {
+    const services = await enterWellInMemory();
+
+    await restartApp(services);
+
+    expect(getWellRowCount()).toBe(3);
+  });
+});
+
+describe("a read that fails", () => {
   test("cannot lead to a save that replaces the stored wells", async () => {
     const services = createSeededServices(THREE_WELLS);
     services.store.failNextRead("wells");

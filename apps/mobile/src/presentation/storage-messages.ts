@@ -47,6 +47,11 @@ export function describeUnsavedLog(error: WriteError): Message {
   };
 }
 
+export const MEMORY_ONLY_MESSAGE: Message = {
+  title: "Nothing is being saved",
+  detail: "What you enter now is lost when Standpipe closes, so print what you need. Your saved data is unchanged.",
+};
+
 /** Returns what the user must know about the data that was loaded, if anything. */
 export function describeStorageCondition({
   suspensionCause,
@@ -55,7 +60,7 @@ export function describeStorageCondition({
   if (suspensionCause)
     return {
       title: "Saving is paused",
-      detail: `${SUSPENSION_DETAILS[suspensionCause]} The calculators still work, and any well that opens can still print a kill sheet.`,
+      detail: SUSPENSION_DETAILS[suspensionCause],
     };
   if (corruptCollections.length === 0) return undefined;
   const labels = corruptCollections.map(({ name }) => COLLECTION_TEXTS[name].label);

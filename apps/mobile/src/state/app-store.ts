@@ -5,7 +5,7 @@ import { EMPTY_LOAD_RESULT, loadRecords, type LoadResult } from "../storage/load
 import { createRecordWriter, type WriteError } from "../storage/record-writer";
 import type { KillLog } from "../storage/schemas/kill-log";
 import type { KillSheet } from "../storage/schemas/kill-sheet";
-import type { RecordUpdate } from "./record-update";
+import type { RecordUpdate, UpdateContext } from "./record-update";
 import type { Well } from "./well-assembly";
 
 /** A calculated sheet whose write is pending or has failed. */
@@ -26,6 +26,8 @@ export interface UnsavedKillLog {
 /** What is kept in memory alone, so that a failed write does not block a result. */
 interface UnsavedState {
   readonly isDisclaimerDismissed: boolean;
+  /** Whether the user has chosen to edit records in memory while saving is suspended. */
+  readonly isMemoryOnly: boolean;
   readonly unsavedKillSheets: readonly UnsavedKillSheet[];
   readonly unsavedKillLogs: readonly UnsavedKillLog[];
   /** The last tick of each kill monitor, by sheet id. A restart loses it, which the monitor treats as a gap. */
@@ -35,6 +37,8 @@ interface UnsavedState {
 export interface AppState extends LoadResult, UnsavedState {
   /** Writes the update's changes and then applies them in memory. Resolves to undefined on success. */
   readonly applyUpdate: (update: RecordUpdate) => Promise<WriteError | undefined>;
+  /** Applies the update without a write. Only for `isMemoryOnly`, in which nothing is written until a restart. */
+  readonly applyUpdateInMemory: (update: RecordUpdate) => void;
   /** Removes every key and cached PDF, also while saving is suspended. Rejects on failure. */
   readonly deleteAllData: () => Promise<void>;
 }
@@ -43,6 +47,7 @@ export type AppStore = StoreApi<AppState>;
 
 const EMPTY_UNSAVED_STATE: UnsavedState = {
   isDisclaimerDismissed: false,
+  isMemoryOnly: false,
   unsavedKillSheets: [],
   unsavedKillLogs: [],
   monitorClocks: {},
@@ -60,6 +65,10 @@ export async function loadAppStore({ store, pdf, generateId, getTimestamp }: Ser
     return result;
   }
 
+  function createUpdateContext(): UpdateContext {
+    return { currentTime: new Date(getTimestamp()).toISOString(), generateId };
+  }
+
   return createStore<AppState>((setState, getState) => ({
     ...loadResult,
     ...EMPTY_UNSAVED_STATE,
@@ -67,11 +76,14 @@ export async function loadAppStore({ store, pdf, generateId, getTimestamp }: Ser
     applyUpdate: (update) =>
       enqueueTask(async () => {
         const { records } = getState();
-        const changes = update(records, { currentTime: new Date(getTimestamp()).toISOString(), generateId });
+        const changes = update(records, createUpdateContext());
         const error = await writeChanges(records, changes);
         if (!error) setState({ records: { ...records, ...changes } });
         return error;
       }),
+
+    applyUpdateInMemory: (update) =>
+      setState(({ records }) => ({ records: { ...records, ...update(records, createUpdateContext()) } })),
 
     deleteAllData: () =>
       enqueueTask(async () => {

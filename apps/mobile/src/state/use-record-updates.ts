@@ -1,6 +1,6 @@
 import { useConfirmation, useToast } from "@standpipe/ui";
 import { describeWriteError } from "../presentation/storage-messages";
-import { useAppState } from "./app-store-context";
+import { useAppStore } from "./app-store-context";
 import type { RecordUpdate } from "./record-update";
 
 interface DeletionPrompt {
@@ -8,7 +8,7 @@ interface DeletionPrompt {
   readonly detail: string;
 }
 
-/** Each function shows a toast if the write fails, and resolves to whether the update was stored. */
+/** Each function shows a toast if the write fails, and resolves to whether the update took effect. */
 interface RecordUpdates {
   readonly saveUpdate: (update: RecordUpdate) => Promise<boolean>;
   /** For a deletion that the user has confirmed. */
@@ -18,11 +18,16 @@ interface RecordUpdates {
 }
 
 export function useRecordUpdates(): RecordUpdates {
-  const applyUpdate = useAppState((state) => state.applyUpdate);
+  const appStore = useAppStore();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
 
   async function applyAndReport(update: RecordUpdate, failureTitle: string): Promise<boolean> {
+    const { isMemoryOnly, applyUpdateInMemory, applyUpdate } = appStore.getState();
+    if (isMemoryOnly) {
+      applyUpdateInMemory(update);
+      return true;
+    }
     const error = await applyUpdate(update);
     if (error) showToast({ severity: "error", title: failureTitle, detail: describeWriteError(error) });
     return error === undefined;
