@@ -8,10 +8,12 @@ import {
 } from "@standpipe/engine";
 import { createScheduleTable, type TableModel } from "../../presentation/kill-sheet/schedule-tables";
 import { createSheetFigures } from "../../presentation/kill-sheet/sheet-figures";
+import { describeUnconfirmedMudWeight } from "../../presentation/kill-sheet/warning-messages";
 import { formatDateTime } from "../../presentation/time-formats";
 import { formatWellSubtitle } from "../../presentation/well-subtitle";
 import { findExpiryCause, listSlowRates, selectPreKickData } from "../../state/pre-kick-data";
 import { findPump } from "../../state/pumps";
+import type { PumpedKillMud } from "../../state/use-pumped-kill-mud";
 import type { Well } from "../../state/well-assembly";
 import type { Pump } from "../../storage/schemas/pump";
 import { createHandFormulaBlock } from "./hand-formulas";
@@ -105,7 +107,10 @@ export function createPreKickReport(
   pumps: readonly Pump[],
   timestamp: number,
   display: DisplaySettings,
+  pumpedKillMud?: PumpedKillMud,
 ): Report {
+  const formatter = createQuantityFormatter(well.unitSystem, display);
+  const mudWarnings = pumpedKillMud ? [describeUnconfirmedMudWeight(well.mudWeight, pumpedKillMud.kmw, formatter)] : [];
   const { pump, slowRate, input } = selectPreKickData(well, pumps, timestamp);
   const slowRateExpiryCause = slowRate && findExpiryCause(slowRate, well, pumps, timestamp);
   const data = { well, input, results: calculatePreKickSheet(well, input), slowRateExpiryCause };
@@ -118,6 +123,7 @@ export function createPreKickReport(
     time: timestamp,
     parts: [
       [
+        ...mudWarnings.map(createWarningBlock),
         ...createSummaryBlocks(printedSheet),
         createWorksheetBlock(printedSheet),
         ...createSlowRateBlocks(well, pumps, timestamp, display),

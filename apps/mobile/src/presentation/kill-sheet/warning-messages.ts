@@ -85,3 +85,15 @@ export function describeScheduleCorrection(
     detail: `In this well the straight line is up to ${formatText(Math.abs(largestDifference), "pressure")} too ${largestDifference > 0 ? "high" : "low"}.`,
   };
 }
+
+/** For figures that start from the well's `mudWeight` although kill mud of `kmw` has been pumped since. */
+export function describeUnconfirmedMudWeight(
+  mudWeight: number,
+  kmw: number,
+  { formatText }: QuantityFormatter,
+): Message {
+  return {
+    title: "Check the mud weight",
+    detail: `Kill mud of ${formatText(kmw, "density", "up")} was pumped, but the well is still entered as ${formatText(mudWeight, "density", "entered")}.`,
+  };
+}

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { addCompletedKill } from "../../../../../../dev/scenarios/completed-kill";
 import {
   addPreparedWell,
   addSampleKillSheet,
@@ -72,6 +73,16 @@ describe("without a well", () => {
 });
 
 describe("with a well", () => {
+  test("warns when the well still has its mud weight from before a kill", async () => {
+    await renderApp("/calculators/maasp", [addCompletedKill()]);
+
+    await selectWell("Redbank 14");
+
+    expect(
+      screen.getByText("Kill mud of 11.0 ppg was pumped, but the well is still entered as 10.0 ppg."),
+    ).toBeOnTheScreen();
+  });
+
   test.each(["maasp", "bullheading"])("%s warns when the well's shoe differs from its casing", async (calculatorId) => {
     const moveShoe = updateWell("vertical", (well) => ({ ...well, shoeMd: 7000, shoeTvd: 7000 }));
     await renderApp(`/calculators/${calculatorId}`, [addPreparedWell("vertical"), moveShoe]);

@@ -1,26 +1,39 @@
-import { createQuantityFormatter } from "@standpipe/engine";
-import { Button, Notice, type Message } from "@standpipe/ui";
-import type { ReactElement } from "react";
-import { describeKillSheetWarning } from "../../../presentation/kill-sheet/warning-messages";
+import { Button, Notice } from "@standpipe/ui";
+import type { ReactElement, ReactNode } from "react";
+import {
+  describeKillSheetWarning,
+  describeUnconfirmedMudWeight,
+} from "../../../presentation/kill-sheet/warning-messages";
 import { formatList, uncapitalizeLabel } from "../../../presentation/text-formats";
-import type { CalculatorSetup } from "../calculator-evaluation";
+import { usePumpedKillMud } from "../../../state/use-pumped-kill-mud";
+import { useQuantityFormatter } from "../../../state/use-settings";
+import type { Calculator } from "../calculator";
 import { useChangedFieldLabels, type ControllerProps } from "../use-calculator-controller";
+import type { WellData } from "../well-data";
 
 /** The fields that a well fills with its shoe depth. */
 const SHOE_FIELD_NAMES = ["shoeTvd", "weakPointTvd"];
 
-function findShoeWarning({ calculator, wellData, formUnits }: CalculatorSetup): Message | undefined {
-  if (!wellData || !SHOE_FIELD_NAMES.some((name) => name in calculator.fields)) return undefined;
-  const warning = wellData.warnings.find(({ code }) => code === "shoeDepthMismatch");
-  return (
-    warning && describeKillSheetWarning(warning, createQuantityFormatter(wellData.well.unitSystem, formUnits.display))
-  );
+interface WellWarningsProps {
+  readonly calculator: Calculator;
+  readonly wellData: WellData;
+}
+
+function WellWarnings({ calculator, wellData }: WellWarningsProps): ReactNode {
+  const { well, warnings } = wellData;
+  const formatter = useQuantityFormatter(well.unitSystem);
+  const pumpedKillMud = usePumpedKillMud(well);
+  const usesShoe = SHOE_FIELD_NAMES.some((name) => name in calculator.fields);
+  const shoeWarning = usesShoe ? warnings.find(({ code }) => code === "shoeDepthMismatch") : undefined;
+  return [
+    pumpedKillMud && describeUnconfirmedMudWeight(well.mudWeight, pumpedKillMud.kmw, formatter),
+    shoeWarning && describeKillSheetWarning(shoeWarning, formatter),
+    calculator.findWellWarning?.(wellData),
+  ].map((message) => message && <Notice key={message.title} severity="warning" {...message} />);
 }
 
 export function WellNotices({ controller }: ControllerProps): ReactElement {
   const { calculator, wellData } = controller.setup;
-  const warning = wellData && calculator.findWellWarning?.(wellData);
-  const shoeWarning = findShoeWarning(controller.setup);
   const changedFieldsText = formatList(useChangedFieldLabels(controller).map(uncapitalizeLabel));
   return (
     <>
@@ -29,8 +42,7 @@ export function WellNotices({ controller }: ControllerProps): ReactElement {
           <Button label="Use the well’s values" variant="raised" onPress={controller.restoreWellValues} />
         </Notice>
       )}
-      {shoeWarning && <Notice severity="warning" {...shoeWarning} />}
-      {warning && <Notice severity="warning" {...warning} />}
+      {wellData && <WellWarnings calculator={calculator} wellData={wellData} />}
     </>
   );
 }

@@ -40,6 +40,14 @@ test.each([
 });
 
 describe("after a kill to 11.0 ppg", () => {
+  test("warns on the pre-kick sheet while the well has its old mud weight", async () => {
+    const services = await renderApp(TAB_URL, [addCompletedKill()]);
+
+    await pressControl("Print pre-kick sheet");
+
+    expect(getPrintedText(services)).toContain("Kill mud of 11.0 ppg was pumped");
+  });
+
   test("is not ready while the well has its old mud weight", async () => {
     await renderApp(TAB_URL, [addCompletedKill()]);
 

@@ -6,6 +6,7 @@ import type { WellProps } from "../../../components/well-scope";
 import { formatAge } from "../../../presentation/time-formats";
 import { useCollection } from "../../../state/app-store-context";
 import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
+import { usePumpedKillMud } from "../../../state/use-pumped-kill-mud";
 import { createPreKickReport, PrintButton } from "../../print";
 import { LeakOffSheet } from "./leak-off-sheet";
 import { SlowRateList } from "./slow-rate-list";
@@ -15,6 +16,7 @@ import { ChokeLineValue, SurfaceVolumesValue } from "./surface-system-values";
 export function PreKickSections({ well }: WellProps): ReactElement {
   const pumps = useCollection("pumps");
   const currentTimestamp = useCurrentTimestamp();
+  const pumpedKillMud = usePumpedKillMud(well);
   const [openSheet, setOpenSheet] = useState<"leakOff" | SurfaceSystemPart>();
   const { leakOffTest, unitSystem } = well;
   const hasChokeLine = well.chokeLineId !== undefined && well.chokeLineLength !== undefined;
@@ -54,7 +56,7 @@ export function PreKickSections({ well }: WellProps): ReactElement {
         </ListCard>
         <PrintButton
           label="Print pre-kick sheet"
-          createReport={(display) => createPreKickReport(well, pumps, currentTimestamp, display)}
+          createReport={(display) => createPreKickReport(well, pumps, currentTimestamp, display, pumpedKillMud)}
         />
       </Section>
       {openSheet === "leakOff" && <LeakOffSheet well={well} onClose={closeSheet} />}

@@ -18,7 +18,7 @@ export function PumpedKillMudNotice({ well, pumpedKillMud, onSelect }: PumpedKil
   const { formatText } = useQuantityFormatter(well.unitSystem);
   const age = formatAge(new Date(timestamp).toISOString(), useCurrentTimestamp());
   const mudWeightText = formatText(well.mudWeight, "density", "entered");
-  const kmwText = formatText(kmw, "density", "entered");
+  const kmwText = formatText(kmw, "density", "up");
 
   return (
     <Notice
