@@ -1,5 +1,5 @@
-import { InlineNotice, WrappingRow } from "@standpipe/ui";
-import type { ReactNode } from "react";
+import { InlineNotice, useItemsPerLine, WrappingRow } from "@standpipe/ui";
+import { Fragment, type ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import type { FieldDefinitions, FieldName } from "./field-definitions";
@@ -23,7 +23,7 @@ interface FieldRowProps<Fields extends FieldDefinitions> {
 /** Holds five digits and a short unit. */
 const MINIMUM_FIELD_WIDTH = 104;
 
-/** Shows the active ones of the named fields side by side, with their errors below at full width. */
+/** Shows the active ones of the named fields side by side, with each error below its line at full width. */
 export function FieldRow<Fields extends FieldDefinitions>({
   form,
   names,
@@ -32,6 +32,7 @@ export function FieldRow<Fields extends FieldDefinitions>({
   leadingControl,
 }: FieldRowProps<Fields>): ReactNode {
   const { control, fields } = form;
+  const fieldsPerLine = useItemsPerLine(MINIMUM_FIELD_WIDTH);
   const { errors } = useFormState({ control });
   const entries = Object.entries(fields).filter(([name]) => names.includes(name));
   const activeFlags = useWatch({
@@ -42,25 +43,32 @@ export function FieldRow<Fields extends FieldDefinitions>({
   const lastName = isLastRow ? activeEntries.at(-1)?.[0] : Object.keys(fields).at(-1);
   if (activeEntries.length === 0) return null;
 
+  const lines = Array.from({ length: Math.ceil(activeEntries.length / fieldsPerLine) }, (_, lineIndex) =>
+    activeEntries.slice(lineIndex * fieldsPerLine, (lineIndex + 1) * fieldsPerLine),
+  );
   return (
     <View className="gap-2">
-      <WrappingRow minimumItemWidth={MINIMUM_FIELD_WIDTH} hasWideFirstItem={leadingControl !== undefined}>
-        {leadingControl}
-        {activeEntries.map(([name, definition], index) => (
-          <FormField
-            key={name}
-            form={form}
-            name={name}
-            definition={definition}
-            hasAutoFocus={hasAutoFocus && index === 0}
-            isLast={name === lastName}
-          />
-        ))}
-      </WrappingRow>
-      {activeEntries.map(
-        ([name]) =>
-          errors[name] && <InlineNotice key={name} severity="error" {...getFieldErrorMessage(errors[name])} />,
-      )}
+      {lines.map((lineEntries, lineIndex) => (
+        <Fragment key={lineIndex}>
+          <WrappingRow minimumItemWidth={MINIMUM_FIELD_WIDTH} hasWideFirstItem={leadingControl !== undefined}>
+            {lineIndex === 0 && leadingControl}
+            {lineEntries.map(([name, definition]) => (
+              <FormField
+                key={name}
+                form={form}
+                name={name}
+                definition={definition}
+                hasAutoFocus={hasAutoFocus && name === activeEntries[0]?.[0]}
+                isLast={name === lastName}
+              />
+            ))}
+          </WrappingRow>
+          {lineEntries.map(
+            ([name]) =>
+              errors[name] && <InlineNotice key={name} severity="error" {...getFieldErrorMessage(errors[name])} />,
+          )}
+        </Fragment>
+      ))}
     </View>
   );
 }
