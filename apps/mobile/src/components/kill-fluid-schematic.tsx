@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { listKillFluidLabels, listKillFluids } from "../presentation/schematic/kill-fluids";
 import { drawWellSchematic } from "../presentation/schematic/well-schematic";
 import { useQuantityFormatter } from "../state/use-settings";
+import { useDrawingTextScale } from "./use-drawing-text-scale";
 
 const LABEL_COLUMN_WIDTH = 100;
 const MAXIMUM_WELLBORE_WIDTH = 132;
@@ -17,12 +18,14 @@ interface KillFluidSchematicProps {
 }
 
 export function KillFluidSchematic({ well, fluids, width }: KillFluidSchematicProps): ReactElement {
+  const textScale = useDrawingTextScale((width - MAXIMUM_WELLBORE_WIDTH) / LABEL_COLUMN_WIDTH);
   const labels = listKillFluidLabels(well, fluids, useQuantityFormatter(well.unitSystem));
   const schematic = drawWellSchematic(well, {
     width,
     minimumHeight: SCHEMATIC_HEIGHT,
     wellboreWidth: Math.min(width - LABEL_COLUMN_WIDTH, MAXIMUM_WELLBORE_WIDTH),
     labels,
+    textScale,
     fluids: listKillFluids(well, fluids),
     hasChokeLine: getBopDepth(well) > 0,
   });

@@ -38,7 +38,7 @@ const COLOR_CLASSES = {
 type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-const LARGE_VARIANTS: readonly TextVariant[] = ["leadFigure", "largeFigure", "pageTitle", "figure", "smallFigure"];
+const LARGE_VARIANTS: readonly TextVariant[] = ["leadFigure", "largeFigure", "pageTitle", "figure", "sheetTitle"];
 
 /** Limits of the system text size. Text that is already large grows less, so that a figure stays on one line. */
 export const MAXIMUM_FONT_SCALE = { large: 1.3, regular: 2 } as const;

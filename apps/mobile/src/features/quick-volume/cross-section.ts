@@ -1,5 +1,6 @@
 import { validateQuickVolumeInput, type QuantityFormatter } from "@standpipe/engine";
 import type { DrawingModel, DrawingShape } from "@standpipe/ui";
+import { drawLabelTexts } from "../../presentation/schematic/schematic-labels";
 import { QUICK_VOLUME_FIELDS, type IntervalDiameters } from "./quick-volume-form";
 
 /** From the outside inward, which is also the painting order. Each region is bounded by the named diameter. */
@@ -16,8 +17,8 @@ interface CrossSection extends DrawingModel {
 const HEIGHT = 120;
 const CENTER = HEIGHT / 2;
 const LARGEST_RADIUS = 50;
-const LABEL_X = HEIGHT + 24;
-const LABEL_SPACING = 38;
+export const LABEL_X = HEIGHT + 24;
+const LABEL_SPACING = 40;
 /** The angle between the ends of two leader lines, in radians. */
 const LEADER_ANGLE = 0.9;
 /** The proportions that are drawn, in outline only, for diameters that are not entered. */
@@ -32,15 +33,20 @@ function calculateRadii({ holeDiameter, outerDiameter, innerDiameter }: Interval
 }
 
 /** Draws a label with a leader line that ends `radius` from the centre. `rowOffset` is 0 for the middle label. */
-function drawLabel(title: string, detail: string, radius: number, rowOffset: number): DrawingShape[] {
+function drawLabel(
+  title: string,
+  detail: string,
+  radius: number,
+  rowOffset: number,
+  textScale: number,
+): DrawingShape[] {
   const y = CENTER + rowOffset * LABEL_SPACING;
   const cx = CENTER + radius * Math.cos(rowOffset * LEADER_ANGLE);
   const cy = CENTER + radius * Math.sin(rowOffset * LEADER_ANGLE);
   return [
     { kind: "path", d: `M${cx} ${cy}L${HEIGHT - 8} ${y}H${LABEL_X - 6}`, stroke: "foreground", strokeDasharray: "2 3" },
     { kind: "circle", cx, cy, r: 2.5, fill: "foreground", stroke: "card" },
-    { kind: "text", text: title, x: LABEL_X, y: y - 3, fontSize: 14, isBold: true, fill: "foreground" },
-    { kind: "text", text: detail, x: LABEL_X, y: y + 12, fontSize: 13, fill: "muted-foreground" },
+    ...drawLabelTexts({ title, detail }, LABEL_X, y, textScale),
   ];
 }
 
@@ -49,6 +55,7 @@ export function drawCrossSection(
   diameters: IntervalDiameters,
   width: number,
   { formatText }: QuantityFormatter,
+  textScale: number,
 ): CrossSection {
   const hasConflict = validateQuickVolumeInput(diameters).length > 0;
   const radii = calculateRadii(diameters);
@@ -63,7 +70,11 @@ export function drawCrossSection(
     let circle: DrawingShape = { ...geometry, fill };
     if (hasConflict) circle = { ...outline, stroke: "destructive" };
     else if (diameter === undefined) circle = { ...outline, fill: "card", stroke: "muted-foreground" };
-    return { circle, detail, label: drawLabel(title, detail, hasConflict ? r : (r + innerRadius) / 2, index - 1) };
+    return {
+      circle,
+      detail,
+      label: drawLabel(title, detail, hasConflict ? r : (r + innerRadius) / 2, index - 1, textScale),
+    };
   });
 
   return {

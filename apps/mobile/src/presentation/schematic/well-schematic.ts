@@ -12,6 +12,8 @@ interface SchematicOptions {
   /** The part of `width` that the wellbore takes. The labels have the rest. */
   readonly wellboreWidth?: number;
   readonly labels?: readonly SchematicLabel[];
+  /** Multiplies the size of the labels. */
+  readonly textScale?: number;
   readonly fluids?: readonly SchematicFluid[];
   /** For a subsea well. */
   readonly hasChokeLine?: boolean;
@@ -35,8 +37,16 @@ function drawErrorRange({ topMd, bottomMd }: DepthRange, { width, getY }: Schema
 }
 
 export function drawWellSchematic(well: WellModel, options: SchematicOptions): DrawingModel {
-  const { width, minimumHeight, wellboreWidth = width, labels = [], fluids = [], errorRanges = [] } = options;
-  const height = Math.max(minimumHeight, labels.length * LABEL_HEIGHT);
+  const {
+    width,
+    minimumHeight,
+    wellboreWidth = width,
+    labels = [],
+    textScale = 1,
+    fluids = [],
+    errorRanges = [],
+  } = options;
+  const height = Math.max(minimumHeight, labels.length * LABEL_HEIGHT * textScale);
   const scale = createSchematicScale(well, { width: wellboreWidth, height });
   const chokeLineFluids = fluids.filter(({ conduit }) => conduit === "chokeLine");
   return {
@@ -45,7 +55,7 @@ export function drawWellSchematic(well: WellModel, options: SchematicOptions): D
     shapes: [
       ...drawWellbore(well, scale, fluids),
       ...errorRanges.map((range) => drawErrorRange(range, scale)),
-      ...drawSchematicLabels(labels, scale),
+      ...drawSchematicLabels(labels, scale, textScale),
       ...(options.hasChokeLine ? drawChokeLine(well, chokeLineFluids, scale) : []),
     ],
   };

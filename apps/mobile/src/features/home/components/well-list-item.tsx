@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { BOP_TYPE_LABELS } from "../../../presentation/labels";
+import { NO_BREAK_SPACE } from "../../../presentation/text-formats";
 import { formatAge } from "../../../presentation/time-formats";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { WellRecord } from "../../../storage/schemas/well";
@@ -22,6 +23,7 @@ interface WellListItemProps {
 export function WellListItem({ well, currentTimestamp, hasPictogram = true }: WellListItemProps): ReactElement {
   const { formatText } = useQuantityFormatter(well.unitSystem);
   const confirmWellDeletion = useWellDeletion();
+  const mudWeightText = formatText(well.mudWeight, "density", "entered").replace(" ", NO_BREAK_SPACE);
 
   return (
     <SwipeToDelete itemName={well.name} onDelete={() => confirmWellDeletion(well)}>
@@ -41,7 +43,7 @@ export function WellListItem({ well, currentTimestamp, hasPictogram = true }: We
             <Badge label={BOP_TYPE_LABELS[well.bopType]} />
           </View>
           <Text>
-            {formatText(well.mdBit, "length", "entered")} MD · {formatText(well.mudWeight, "density", "entered")}
+            {formatText(well.mdBit, "length", "entered")} MD · {mudWeightText}
           </Text>
           <Caption>Edited {formatAge(well.updatedAt, currentTimestamp)}</Caption>
         </View>
