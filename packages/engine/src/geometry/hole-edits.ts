@@ -117,9 +117,13 @@ export function findExtensibleSection(well: WellModel, range: DepthRange): HoleS
   const lowerSection = well.holeSections.find(
     ({ kind, topMd }) => isSameDepth(topMd, range.bottomMd) && (kind === "casing" || startsBelowBop),
   );
+  // What looks like a rathole can be the start of an underreamed hole.
+  const isBelowShoe = isDeeper(range.topMd, Math.max(well.shoeMd, findShoeSection(well)?.bottomMd ?? 0));
   const upperOpenHole = well.holeSections.find(
     (section) =>
-      section.kind === "openHole" && isSameDepth(section.bottomMd, range.topMd) && !isCasedOff(well, section),
+      section.kind === "openHole" &&
+      isSameDepth(section.bottomMd, range.topMd) &&
+      (isBelowShoe || !isCasedOff(well, section)),
   );
   return lowerSection ?? upperOpenHole;
 }

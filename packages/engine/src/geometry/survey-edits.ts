@@ -1,7 +1,7 @@
 import { interpolateCurve } from "../curve";
 import { convertQuantity } from "../units";
 import { WELL_SIZE_LIMITS, type SurveyStation, type WellModel } from "../well-model";
-import { isDeeper } from "./depths";
+import { extendsBelowRathole, getHoleDepth, isDeeper } from "./depths";
 import { createTvdCurve, listTrajectoryPoints, validateTrajectory, type TrajectoryPoint } from "./trajectory";
 
 /** A point within this TVD of the interpolated trajectory adds no information to it. */
@@ -32,13 +32,21 @@ export function needsSurveyStation(well: WellModel, point: SurveyStation): boole
 
 /** Returns the shoe and the bit of `oldWell` where `newWell` has moved them deeper and needs them as stations. */
 export function listPassedPoints(oldWell: WellModel, newWell: WellModel): TrajectoryPoint[] {
+  // The TVD of a bit that is off bottom is not a surveyed one.
+  const wasOnBottom = !isDeeper(getHoleDepth(oldWell), oldWell.mdBit);
   const movedPoints = listTrajectoryPoints(oldWell).filter(
     ({ kind, md }) =>
-      (kind === "shoe" && isDeeper(newWell.shoeMd, md)) || (kind === "bit" && isDeeper(newWell.mdBit, md)),
+      (kind === "shoe" && isDeeper(newWell.shoeMd, md)) ||
+      (kind === "bit" && wasOnBottom && isDeeper(newWell.mdBit, md)),
   );
   const passedPoints: TrajectoryPoint[] = [];
   for (const point of movedPoints) {
     if (needsSurveyStation(addSurveyStations(newWell, passedPoints), point)) passedPoints.push(point);
   }
   return passedPoints;
+}
+
+/** Returns whether `newWell` has its shoe at or below the bit of `oldWell`, apart from a rathole. */
+export function isNextHoleSection(oldWell: WellModel, { shoeMd, unitSystem }: WellModel): boolean {
+  return !extendsBelowRathole({ topMd: oldWell.shoeMd, bottomMd: oldWell.mdBit }, shoeMd, unitSystem);
 }

@@ -35,7 +35,8 @@ function listCoverageFixes(well: Well, gap: IncompleteGeometryError, { formatTex
     isSectionBelow ? { topMd: gap.topMd } : { bottomMd: gap.bottomMd },
   );
   const depthText = formatText(isSectionBelow ? gap.topMd : gap.bottomMd, "length", "entered");
-  return [{ label: `Extend ${HOLE_SECTION_LABELS[section.kind].toLowerCase()} to ${depthText}`, fixedWell }];
+  const direction = isSectionBelow ? "up to" : "to";
+  return [{ label: `Extend ${HOLE_SECTION_LABELS[section.kind].toLowerCase()} ${direction} ${depthText}`, fixedWell }];
 }
 
 function describeShoeFix(well: Well, { shoeMd, shoeTvd, surveyStations }: Well, formatter: QuantityFormatter): string {

@@ -1,10 +1,17 @@
-import { addSurveyStations, listPassedPoints, type WellModel } from "@standpipe/engine";
+import {
+  addSurveyStations,
+  isNextHoleSection,
+  listPassedPoints,
+  type TrajectoryPoint,
+  type WellModel,
+} from "@standpipe/engine";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useAppForm, useIsFormEdited, type AppForm } from "../../components/form/use-app-form";
 import { useDiscardGuard } from "../../components/form/use-discard-guard";
 import { navigateBack } from "../../components/navigate-back";
 import { useServices } from "../../services/services";
+import type { PumpedKillMud } from "../../state/use-pumped-kill-mud";
 import { useRecordUpdates } from "../../state/use-record-updates";
 import { useQuantityFormatter, useSettings } from "../../state/use-settings";
 import type { Well } from "../../state/well-assembly";
@@ -17,6 +24,8 @@ export interface WellFormSource {
   readonly storedWell?: Well;
   /** What a new well starts from. */
   readonly template?: Well;
+  /** Set if the user must choose the mud weight of `template`. */
+  readonly pumpedKillMud?: PumpedKillMud;
 }
 
 export interface WellFormController {
@@ -24,11 +33,13 @@ export interface WellFormController {
   /** Whether the old bit and shoe depths were wrong, and so must not become survey stations. */
   readonly isDepthCorrection: boolean;
   readonly setIsDepthCorrection: (isDepthCorrection: boolean) => void;
+  /** Returns the old bit and shoe depths that `editedWell` needs as survey stations. */
+  readonly listOldPoints: (editedWell: WellModel) => TrajectoryPoint[];
   readonly saveWell: () => Promise<void>;
   readonly deleteWell: () => Promise<void>;
 }
 
-export function useWellFormController({ storedWell, template }: WellFormSource): WellFormController {
+export function useWellFormController({ storedWell, template, pumpedKillMud }: WellFormSource): WellFormController {
   const { generateId } = useServices();
   const { unitSystem } = useSettings();
   const { saveUpdate } = useRecordUpdates();
@@ -42,7 +53,7 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
   const form = useAppForm({
     fields: WELL_FIELDS,
     unitSystem: base.unitSystem,
-    initialValues: initialWell ?? { bopType: "surface" },
+    initialValues: { bopType: "surface", ...initialWell, ...(pumpedKillMud && { mudWeight: undefined }) },
     findIssue: (values) => findWellIssue(applyWellForm(base, values), initialWell, formatter),
   });
   const disableDiscardGuard = useDiscardGuard(useIsFormEdited(form));
@@ -52,11 +63,16 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
     router.dismissTo("/");
   }
 
-  function keepPassedPoints<EditedWell extends WellModel>(well: EditedWell): EditedWell {
-    return initialWell && !isDepthCorrection ? addSurveyStations(well, listPassedPoints(initialWell, well)) : well;
+  function listOldPoints(editedWell: WellModel): TrajectoryPoint[] {
+    const isAnotherWell = template !== undefined && !isNextHoleSection(template, editedWell);
+    return initialWell && !isAnotherWell ? listPassedPoints(initialWell, editedWell) : [];
   }
 
-  async function saveEditedWell(wellId: string, values: WellFormValues): Promise<boolean> {
+  function keepPassedPoints<EditedWell extends WellModel>(well: EditedWell): EditedWell {
+    return isDepthCorrection ? well : addSurveyStations(well, listOldPoints(well));
+  }
+
+  async function saveStoredWell(wellId: string, values: WellFormValues): Promise<boolean> {
     if (!(await saveUpdate(updateWell(wellId, (well) => keepPassedPoints(applyWellForm(well, values)))))) return false;
     disableDiscardGuard();
     navigateBack();
@@ -75,8 +91,9 @@ export function useWellFormController({ storedWell, template }: WellFormSource):
     form,
     isDepthCorrection,
     setIsDepthCorrection,
+    listOldPoints,
     saveWell: () =>
-      form.submitValues((values) => (storedWell ? saveEditedWell(storedWell.id, values) : saveNewWell(values))),
+      form.submitValues((values) => (storedWell ? saveStoredWell(storedWell.id, values) : saveNewWell(values))),
     deleteWell: async () => {
       if (storedWell) await confirmWellDeletion(storedWell, returnToHome);
     },

@@ -7,6 +7,8 @@ import { useFormValue } from "../../components/form/use-app-form";
 import { ScreenHeader } from "../../components/screen-header";
 import { StorageNotice } from "../../components/storage-notice";
 import { useRouteWell } from "../../components/well-scope";
+import { usePumpedKillMud } from "../../state/use-pumped-kill-mud";
+import { PumpedKillMudNotice } from "../pre-kick";
 import { OldDepthsChoice } from "./components/old-depths-choice";
 import { useWellFormController, type WellFormSource } from "./use-well-form-controller";
 import { createWellCopy } from "./well-copy";
@@ -15,8 +17,9 @@ interface WellFormScreenProps extends WellFormSource {
   readonly title: string;
 }
 
-function WellFormScreen({ title, storedWell, template }: WellFormScreenProps): ReactElement {
-  const controller = useWellFormController({ storedWell, template });
+function WellFormScreen({ title, ...source }: WellFormScreenProps): ReactElement {
+  const { storedWell, template, pumpedKillMud } = source;
+  const controller = useWellFormController(source);
   const { form, saveWell, deleteWell } = controller;
   const initialWell = storedWell ?? template;
   const isSubsea = useFormValue(form, "bopType") === "subsea";
@@ -47,6 +50,13 @@ function WellFormScreen({ title, storedWell, template }: WellFormScreenProps): R
         </Card>
       </Section>
       <Section title="Mud">
+        {template && pumpedKillMud && (
+          <PumpedKillMudNotice
+            well={template}
+            pumpedKillMud={pumpedKillMud}
+            onSelect={(mudWeight) => form.setValues({ mudWeight })}
+          />
+        )}
         <Card>
           <FieldRow form={form} names={["mudWeight"]} />
         </Card>
@@ -75,5 +85,7 @@ export function EditWellScreen(): ReactElement {
 }
 
 export function DuplicateWellScreen(): ReactElement {
-  return <WellFormScreen title="Duplicate well" template={createWellCopy(useRouteWell())} />;
+  const well = useRouteWell();
+  const pumpedKillMud = usePumpedKillMud(well);
+  return <WellFormScreen title="Duplicate well" template={createWellCopy(well)} pumpedKillMud={pumpedKillMud} />;
 }

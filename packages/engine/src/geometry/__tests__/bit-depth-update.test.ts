@@ -1,5 +1,5 @@
 import { property } from "fast-check";
-import { listGeometryWarnings, updateBitDepth, validateGeometry } from "..";
+import { findExtensibleSection, listGeometryWarnings, updateBitDepth, validateGeometry } from "..";
 import { assertProperty, unwrapResult } from "../../../test/assertions";
 import { getSampleWell } from "../../../test/sample-wells";
 import { createDecimalArbitrary, wellArbitrary } from "../../../test/well-arbitraries";
@@ -84,6 +84,14 @@ describe("drilling out of a liner that was set on bottom", () => {
     expect(moveBit(createWell({ holeSections }), 10_500).holeSections).toEqual(holeSections);
   });
 
+  test("offers to extend a short wide hole below the shoe, which can be underreamed", () => {
+    const holeSections = [CASING, { ...liner, bottomMd: 9980 }, { ...OPEN_HOLE, topMd: 9980 }];
+
+    expect(findExtensibleSection(createWell({ holeSections }), { topMd: 10_000, bottomMd: 10_500 })).toBe(
+      holeSections[2],
+    );
+  });
+
   test("does not deepen the old hole below a shoe whose liner is not entered yet", () => {
     const well = moveBit(createWell({ shoeMd: 10_000, shoeTvd: 10_000 }), 10_500);
 
@@ -140,4 +148,12 @@ describe("drilling ahead from the end of build", () => {
 
     expect(listStations({ ...landedWell, surveyStations }, lateralDepth)).toEqual(surveyStations);
   });
+});
+
+test("running back to bottom adds no survey station", () => {
+  const offBottomWell = unwrapResult(
+    updateBitDepth(createWell({ tvdBit: 8975 }), { mdBit: 9500, tvdBit: 8975 }, "pulledOffBottom"),
+  );
+
+  expect(unwrapResult(updateBitDepth(offBottomWell, { mdBit: 10_000, tvdBit: 8975 })).surveyStations).toEqual([]);
 });

@@ -134,12 +134,12 @@ describe("one-tap fixes", () => {
       "String length differs from bit depth",
     ],
     [
-      "Extend open hole to 6500 ft",
+      "Extend open hole up to 6500 ft",
       { holeSections: [CASING, { ...OPEN_HOLE, topMd: 7000 }] },
       "No hole section covers 6500 ft to 7000 ft.",
     ],
     [
-      "Extend casing to 0 ft",
+      "Extend casing up to 0 ft",
       { holeSections: [{ ...CASING, topMd: 30 }, OPEN_HOLE] },
       "No hole section covers 0 ft to 30 ft.",
     ],

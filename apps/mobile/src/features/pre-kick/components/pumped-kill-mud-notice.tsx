@@ -1,13 +1,14 @@
+import type { WellModel } from "@standpipe/engine";
 import { Button, Notice } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { WellProps } from "../../../components/well-scope";
 import { formatAge } from "../../../presentation/time-formats";
 import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
 import type { PumpedKillMud } from "../../../state/use-pumped-kill-mud";
 import { useQuantityFormatter } from "../../../state/use-settings";
 
-interface PumpedKillMudNoticeProps extends WellProps {
+interface PumpedKillMudNoticeProps {
+  readonly well: WellModel;
   readonly pumpedKillMud: PumpedKillMud;
   readonly onSelect: (mudWeight: number) => void;
 }
@@ -18,13 +19,13 @@ export function PumpedKillMudNotice({ well, pumpedKillMud, onSelect }: PumpedKil
   const { formatText } = useQuantityFormatter(well.unitSystem);
   const age = formatAge(new Date(timestamp).toISOString(), useCurrentTimestamp());
   const mudWeightText = formatText(well.mudWeight, "density", "entered");
-  const kmwText = formatText(kmw, "density", "up");
+  const kmwText = formatText(kmw, "density", "entered");
 
   return (
     <Notice
       severity="warning"
       title="Which mud is in the well?"
-      detail={`Kill mud of ${kmwText} was pumped ${age}, but the well is still entered as ${mudWeightText}.`}
+      detail={`Kill mud of ${kmwText} was pumped ${age}, in place of ${mudWeightText}.`}
     >
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { addCompletedKill } from "../../../../../../dev/scenarios/completed-kill";
 import {
   addPreparedWell,
   addSampleKillSheet,
@@ -187,6 +188,22 @@ describe("a duplicate", () => {
     await pressControl("Save");
     return store;
   }
+
+  test("needs its mud weight while the well has the one from before a kill", async () => {
+    await renderApp("/wells/vertical/duplicate", [addCompletedKill()]);
+
+    expect(screen.getByText("Which mud is in the well?")).toBeOnTheScreen();
+    expect(getField("Mud weight")).toHaveDisplayValue("");
+  });
+
+  test("for another well takes no survey station from the old shoe", async () => {
+    const { store } = await renderApp("/wells/vertical/duplicate", [addPreparedWell("vertical")]);
+    await fillFields({ "Bit MD": "12500", "Bit TVD": "10200", "Shoe MD": "8200", "Shoe TVD": "6700" });
+
+    await pressControl("Save");
+
+    expect(store.readRecords("wells").map(({ surveyStations }) => surveyStations)).toEqual([[], []]);
+  });
 
   test("has its own copy of the geometry", async () => {
     const store = await duplicateWell();

@@ -1,4 +1,3 @@
-import { listPassedPoints } from "@standpipe/engine";
 import type { ReactNode } from "react";
 import { useFormValues } from "../../../components/form/use-app-form";
 import type { WellProps } from "../../../components/well-scope";
@@ -16,7 +15,7 @@ export function OldDepthsChoice({ well, controller }: OldDepthsChoiceProps): Rea
   return (
     <PassedPointsChoice
       well={well}
-      passedPoints={listPassedPoints(well, { ...well, mdBit, tvdBit, shoeMd, shoeTvd })}
+      passedPoints={controller.listOldPoints({ ...well, mdBit, tvdBit, shoeMd, shoeTvd })}
       isCorrection={controller.isDepthCorrection}
       onChange={controller.setIsDepthCorrection}
     />
