@@ -71,6 +71,18 @@ describe("continuing without saving after the wells could not be read", () => {
     expect(getPrintedText(services)).toMatch(/Not saved.*Kill mud weight 11\.2 ppg/);
   });
 
+  test("keeps the LOT that is typed on the kick form for the next sheet", async () => {
+    await enterWellInMemory();
+    await pressControl("Kill Sheets", "tab");
+    await pressControl(/^Kick/);
+    await fillFields({ "LOT/FIT mud weight": "13" });
+
+    await calculateKick();
+    await pressControl("Back");
+
+    expect(screen.getByRole("button", { name: /^LOT/ })).toHaveTextContent(/13\.0/);
+  });
+
   test("leaves the stored wells as they were", async () => {
     const services = await enterWellInMemory();
 

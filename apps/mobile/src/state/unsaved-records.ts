@@ -33,12 +33,16 @@ export function setUnsavedLog(appStore: AppStore, sheetId: string, entry: Unsave
 export async function writeUnsavedRecords(appStore: AppStore, sheetId: string): Promise<WriteError | undefined> {
   const sheetEntry = findUnsavedSheet(appStore.getState(), sheetId);
   const logEntry = findUnsavedLog(appStore.getState(), sheetId);
+  const wellUpdate = sheetEntry?.editedWell && saveEditedWell(sheetEntry.editedWell);
+  const { isMemoryOnly, applyUpdateInMemory, applyUpdate } = appStore.getState();
+  if (isMemoryOnly && wellUpdate) applyUpdateInMemory(wellUpdate);
+
   const updates = [
-    sheetEntry?.editedWell && saveEditedWell(sheetEntry.editedWell),
+    wellUpdate,
     sheetEntry && saveKillSheet(sheetEntry.sheet),
     logEntry && saveKillLog(logEntry.log),
   ].filter((update) => update !== undefined);
-  const error = await appStore.getState().applyUpdate(combineUpdates(...updates));
+  const error = await applyUpdate(combineUpdates(...updates));
 
   // A later edit reports its own outcome.
   if (sheetEntry && findUnsavedSheet(appStore.getState(), sheetId)?.sheet === sheetEntry.sheet)
