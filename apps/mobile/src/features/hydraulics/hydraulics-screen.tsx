@@ -2,6 +2,7 @@ import { calculateWellVolumes, listGeometryWarnings } from "@standpipe/engine";
 import { Caption, Screen } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { CrossCheckNotice } from "../../components/cross-check-notice";
+import { UnconfirmedMudNotice } from "../../components/unconfirmed-mud-notice";
 import { useRouteWell } from "../../components/well-scope";
 import { PumpCard, PumpOptionsCard } from "../circulation";
 import { GeometryNeededState, GeometryNotices } from "../geometry";
@@ -16,6 +17,7 @@ export function HydraulicsScreen(): ReactElement {
       {result.ok ? (
         <>
           <GeometryNotices well={well} issues={listGeometryWarnings(well)} />
+          <UnconfirmedMudNotice well={well} />
           <PumpCard well={well} />
           <HydraulicsResults well={well} volumes={result.value}>
             <HydraulicsInputs well={well} />

@@ -1,11 +1,8 @@
 import { Button, Notice } from "@standpipe/ui";
 import type { ReactElement, ReactNode } from "react";
-import {
-  describeKillSheetWarning,
-  describeUnconfirmedMudWeight,
-} from "../../../presentation/kill-sheet/warning-messages";
+import { UnconfirmedMudNotice } from "../../../components/unconfirmed-mud-notice";
+import { describeKillSheetWarning } from "../../../presentation/kill-sheet/warning-messages";
 import { formatList, uncapitalizeLabel } from "../../../presentation/text-formats";
-import { usePumpedKillMud } from "../../../state/use-pumped-kill-mud";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { Calculator } from "../calculator";
 import { useChangedFieldLabels, type ControllerProps } from "../use-calculator-controller";
@@ -22,14 +19,12 @@ interface WellWarningsProps {
 function WellWarnings({ calculator, wellData }: WellWarningsProps): ReactNode {
   const { well, warnings } = wellData;
   const formatter = useQuantityFormatter(well.unitSystem);
-  const pumpedKillMud = usePumpedKillMud(well);
+
   const usesShoe = SHOE_FIELD_NAMES.some((name) => name in calculator.fields);
   const shoeWarning = usesShoe ? warnings.find(({ code }) => code === "shoeDepthMismatch") : undefined;
-  return [
-    pumpedKillMud && describeUnconfirmedMudWeight(well.mudWeight, pumpedKillMud.kmw, formatter),
-    shoeWarning && describeKillSheetWarning(shoeWarning, formatter),
-    calculator.findWellWarning?.(wellData),
-  ].map((message) => message && <Notice key={message.title} severity="warning" {...message} />);
+  return [shoeWarning && describeKillSheetWarning(shoeWarning, formatter), calculator.findWellWarning?.(wellData)].map(
+    (message) => message && <Notice key={message.title} severity="warning" {...message} />,
+  );
 }
 
 export function WellNotices({ controller }: ControllerProps): ReactElement {
@@ -42,6 +37,7 @@ export function WellNotices({ controller }: ControllerProps): ReactElement {
           <Button label="Use the well’s values" variant="raised" onPress={controller.restoreWellValues} />
         </Notice>
       )}
+      {wellData && <UnconfirmedMudNotice well={wellData.well} />}
       {wellData && <WellWarnings calculator={calculator} wellData={wellData} />}
     </>
   );
