@@ -21,11 +21,13 @@ export interface PreKickCorrection {
 
 /** The large kick with which the straight line is assessed before SIDPP is known, in psi or kPa. */
 const REFERENCE_SIDPP: Readonly<Record<UnitSystem, number>> = { field: 1000, metric: 7000 };
+/** Stands in while the well has no slow rate. */
+const REFERENCE_SCR_PRESSURE: Readonly<Record<UnitSystem, number>> = { field: 600, metric: 4000 };
 
 /** Returns undefined where the straight line would lead even after a large kick, and without a complete geometry. */
 export function calculatePreKickCorrection(
   well: WellModel,
-  { scrPressure = 0 }: PreKickInput,
+  { scrPressure = REFERENCE_SCR_PRESSURE[well.unitSystem] }: PreKickInput,
 ): PreKickCorrection | undefined {
   const referenceSidpp = REFERENCE_SIDPP[well.unitSystem];
   const result = calculateKillSheet(well, { sidpp: referenceSidpp, scrPressure });
