@@ -24,7 +24,7 @@ export const KILL_TRACKING_SCENARIOS = {
       addSampleKillSheet("vertical", {
         id: "replacement",
         previousSheetId: "vertical",
-        sidpp: 600,
+        sidpp: 510,
         slowRateExpiryCause: "mudWeight",
       }),
     ],

@@ -53,6 +53,14 @@ function createState(name: string, options: StateOptions, ...actions: readonly M
   return { name, ...options, prepare: (page) => performActions(page, actions) };
 }
 
+const CHANGED_KILL_MUD = { ...REPLACED, path: "/kill-sheets/replacement", units: "field" } as const;
+
+async function changeKillMudWeight(page: Page): Promise<void> {
+  await tapControl(page, "Edit");
+  await fillFields(page, { SIDPP: "700" });
+  await tapControl(page, "Calculate");
+}
+
 export const KILL_TRACKING_STATES: readonly ScreenState[] = [
   { name: "forecast", ...FORECAST },
   {
@@ -107,6 +115,15 @@ export const KILL_TRACKING_STATES: readonly ScreenState[] = [
   { name: "result-replaced", ...REPLACED, path: "/kill-sheets/vertical" },
   { name: "result-old-slow-rate", ...REPLACED, path: "/kill-sheets/replacement" },
   { name: "kill-sheets-replaced", ...REPLACED, path: "/wells/vertical/kill-sheets" },
+  { name: "result-changed-kill-mud", ...CHANGED_KILL_MUD, prepare: changeKillMudWeight },
+  {
+    name: "monitor-changed-kill-mud",
+    ...CHANGED_KILL_MUD,
+    prepare: async (page) => {
+      await changeKillMudWeight(page);
+      await tapControl(page, "Track kill");
+    },
+  },
   { name: "monitor-replaced", ...REPLACED },
   { name: "monitor-carried-over", ...REPLACED, path: "/kill-sheets/replacement/monitor" },
 ];

@@ -1,11 +1,18 @@
-import { calculateKillSheet, type KillSheetResults, type SnapshotChange } from "@standpipe/engine";
+import {
+  calculateKillSheet,
+  resolveKillContinuation,
+  type KillContinuation,
+  type KillMethod,
+  type KillSheetResults,
+  type SnapshotChange,
+} from "@standpipe/engine";
 import { useRequiredContext } from "@standpipe/ui";
 import { useLocalSearchParams } from "expo-router";
 import { createContext, useMemo, type PropsWithChildren, type ReactElement } from "react";
 import type { SheetData } from "../presentation/kill-sheet/sheet-data";
 import { useCollection } from "../state/app-store-context";
 import { findReplacementId, listKillSheetChanges, type KillSheetEntry } from "../state/kill-sheets";
-import { useKillLog } from "../state/use-kill-logs";
+import { useKillLog, usePreviousKill } from "../state/use-kill-logs";
 import { useKillSheetEntries } from "../state/use-kill-sheet-entries";
 import { useWell } from "../state/use-wells";
 import type { Well } from "../state/well-assembly";
@@ -23,8 +30,9 @@ export interface RouteKillSheet extends KillSheetEntry {
   readonly changes: readonly SnapshotChange[];
   /** A sheet with a log is a record, and is never rewritten. */
   readonly log?: KillLog;
-  /** The log of the sheet that this one replaces. */
-  readonly previousLog?: KillLog;
+  /** The method of the sheet that this one replaces. */
+  readonly previousMethod?: KillMethod;
+  readonly continuation: KillContinuation;
   /** The id of the newest sheet that replaces this one. */
   readonly replacementId?: string;
 }
@@ -36,8 +44,9 @@ function useKillSheetResults(sheet: KillSheet | undefined): KillSheetResults | u
   return result?.ok ? result.value : undefined;
 }
 
-function createSheetData(sheet: KillSheet, results: KillSheetResults): SheetData {
-  return { well: sheet.snapshot, input: sheet, results, slowRateExpiryCause: sheet.slowRateExpiryCause };
+function createSheetData(sheet: KillSheet, results: KillSheetResults, continuation: KillContinuation): SheetData {
+  const pumpedKmw = continuation.kind === "mixedMud" ? continuation.pumpedKmw : undefined;
+  return { well: sheet.snapshot, input: sheet, results, slowRateExpiryCause: sheet.slowRateExpiryCause, pumpedKmw };
 }
 
 /** Provides the kill sheet that the route's `sheetId` names, or shows the not-found screen. */
@@ -50,17 +59,22 @@ export function KillSheetScope({ children }: PropsWithChildren): ReactElement {
   const pumps = useCollection("pumps");
   const results = useKillSheetResults(sheet);
   const log = useKillLog(sheetId);
-  const previousLog = useKillLog(sheet?.previousSheetId);
+  const previousKill = usePreviousKill(sheet);
   if (!entry || !well || !results) return <NotFoundScreen />;
 
+  const continuation = resolveKillContinuation(previousKill, {
+    mudWeight: entry.sheet.snapshot.mudWeight,
+    kmw: results.kmw,
+  });
   const value = {
     ...entry,
     well,
     results,
-    data: createSheetData(entry.sheet, results),
+    data: createSheetData(entry.sheet, results, continuation),
     changes: listKillSheetChanges(entry, well, pumps),
     log,
-    previousLog,
+    continuation,
+    previousMethod: previousKill?.method,
     replacementId: findReplacementId(entries, sheetId),
   };
   return <RouteKillSheetContext value={value}>{children}</RouteKillSheetContext>;

@@ -105,13 +105,13 @@ export function rebaseKillSheet(
   const wellLotEmw = resolveLotEmw(well);
   // A leak-off test belongs to its shoe.
   const isLotOutdated = wellLotEmw !== sheet.wellLotEmw || hasShoeMoved(sheet.snapshot, well);
-  const movedSheet = { ...sheet, snapshot: { ...extractWellModel(well), mudWeight } };
+  const rebasedSheet = { ...sheet, snapshot: { ...extractWellModel(well), mudWeight } };
   const content = {
-    ...movedSheet,
+    ...rebasedSheet,
     // The well's rate applies if it was taken at the old mud weight at shut-in, or at the new one.
     ...findPreKickCorrections(well, sheet),
-    ...findPreKickCorrections(well, movedSheet),
-    wellPreKickValues: selectPreKickValues(well, movedSheet),
+    ...findPreKickCorrections(well, rebasedSheet),
+    wellPreKickValues: selectPreKickValues(well, rebasedSheet),
     wellMudWeight: well.mudWeight,
     wellLotEmw,
     outputPerStroke: getCurrentPumpOutput(sheet, pumps),
@@ -124,6 +124,12 @@ export function rebaseKillSheet(
 export function findReplacementId(entries: readonly KillSheetEntry[], sheetId: string): string | undefined {
   const nextId = entries.find(({ sheet }) => sheet.previousSheetId === sheetId)?.sheet.id;
   return nextId === undefined ? undefined : (findReplacementId(entries, nextId) ?? nextId);
+}
+
+/** Returns the sheets that `sheet` replaces, directly or through others, the newest first. */
+export function listReplacedSheets(entries: readonly KillSheetEntry[], sheet: KillSheet | undefined): KillSheet[] {
+  const previousSheet = entries.find((entry) => entry.sheet.id === sheet?.previousSheetId)?.sheet;
+  return previousSheet ? [previousSheet, ...listReplacedSheets(entries, previousSheet)] : [];
 }
 
 export function saveKillSheet(sheet: KillSheet): RecordUpdate {

@@ -1,9 +1,10 @@
-import { hasKillEnded } from "@standpipe/engine";
+import { hasKillEnded, hasPumpingBegun, type PreviousKill } from "@standpipe/engine";
 import { useMemo } from "react";
 import type { KillLog } from "../storage/schemas/kill-log";
+import type { KillSheet } from "../storage/schemas/kill-sheet";
 import { useAppState, useCollection } from "./app-store-context";
 import { findKillLog } from "./kill-logs";
-import { findReplacementId } from "./kill-sheets";
+import { findReplacementId, listReplacedSheets } from "./kill-sheets";
 import { upsertRecord } from "./record-update";
 import { useKillSheetEntries } from "./use-kill-sheet-entries";
 
@@ -37,4 +38,14 @@ export function useActiveKills(wellId?: string): ActiveKill[] {
     if (!log || hasKillEnded(log.events) || findReplacementId(sheetEntries, sheet.id) !== undefined) return [];
     return { sheetId: sheet.id, log };
   });
+}
+
+/** Returns the newest of the sheets that `sheet` replaces on which pumping began, or else the newest with a log. */
+export function usePreviousKill(sheet: KillSheet | undefined): PreviousKill | undefined {
+  const entries = useKillSheetEntries();
+  const logs = useKillLogs();
+  const kills = listReplacedSheets(entries, sheet).flatMap(({ id, results: { kmw } }) =>
+    logs.filter((log) => log.id === id).map(({ method, events }) => ({ method, events, kmw })),
+  );
+  return kills.find(({ events }) => hasPumpingBegun(events)) ?? kills[0];
 }

@@ -1,8 +1,9 @@
+export * from "./kill-continuation";
 export * from "./kill-plan";
 export * from "./kill-progress";
 export {
-  calculateSecondCirculationCasingPressure,
   KILL_STAGE_NAMES,
+  calculateSecondCirculationCasingPressure,
   type KillMilestone,
   type KillStage,
   type KillStageName,

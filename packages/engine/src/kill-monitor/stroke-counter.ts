@@ -1,4 +1,3 @@
-import type { KillMethod } from "../kill-sheet";
 import { MILLISECONDS_PER_MINUTE } from "../strokes";
 import { roundToStep } from "../units";
 import { getFirstStageName, getKillStage, type KillPlan, type KillPosition } from "./kill-plan";
@@ -94,22 +93,6 @@ export function hasPumpedKillMud(events: readonly KillEvent[]): boolean {
   const lastEvent = events.at(-1);
   if (!lastEvent || lastEvent.stageName === "firstCirculation") return false;
   return lastEvent.stageName === "riser" || lastEvent.isPumping || lastEvent.strokes > 0;
-}
-
-/**
- * Returns the events with which a replacement sheet's log starts: the last state of the replaced sheet's counter,
- * which the rig's counter must confirm. The count of an ended kill or of another method does not apply to `plan`.
- */
-export function listCarriedOverEvents(
-  plan: KillPlan,
-  previousMethod: KillMethod,
-  previousEvents: readonly KillEvent[],
-): KillEvent[] {
-  const lastEvent = previousEvents.at(-1);
-  if (!lastEvent || !isKillUnderway(previousEvents) || plan.method !== previousMethod) return [];
-
-  const stageName = plan.stages.find(({ name }) => name === lastEvent.stageName)?.name ?? "killCirculation";
-  return [{ ...lastEvent, kind: "carriedOver", stageName, needsRigCounter: true }];
 }
 
 export function hasKillEnded(events: readonly KillEvent[]): boolean {

@@ -20,7 +20,7 @@ export const SLOW_RATE_EXPIRY_CAUSES = ["mudWeight", "pumpOutput", "depth", "age
 export type SlowRateExpiryCause = (typeof SLOW_RATE_EXPIRY_CAUSES)[number];
 
 /** Returns whether a value that changes while drilling is old. Timestamps are in milliseconds. */
-export function hasExpired(recordedTimestamp: number, currentTimestamp: number): boolean {
+export function isValueExpired(recordedTimestamp: number, currentTimestamp: number): boolean {
   return currentTimestamp - recordedTimestamp >= MAXIMUM_AGE_MILLISECONDS;
 }
 
@@ -34,6 +34,6 @@ export function findSlowRateExpiryCause(
   if (recorded.mudWeight !== current.mudWeight) return "mudWeight";
   if (recorded.outputPerStroke !== current.outputPerStroke) return "pumpOutput";
   if (!isDeeper(maximumDepthChange, Math.abs(current.mdBit - recorded.mdBit))) return "depth";
-  if (hasExpired(recorded.timestamp, current.timestamp)) return "age";
+  if (isValueExpired(recorded.timestamp, current.timestamp)) return "age";
   return undefined;
 }

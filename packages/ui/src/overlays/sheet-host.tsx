@@ -37,12 +37,12 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
 }
 
 /** Registers the calling component as an open sheet. Returns whether a later sheet hides it from a screen reader. */
-export function useIsSheetCovered(): boolean {
+export function useSheetRegistration(): { readonly isCovered: boolean } {
   const { accessibleSheetId, setSheetIds } = useRequiredContext(SheetStackContext, "SheetHost");
   const sheetId = useId();
   useEffect(() => {
     setSheetIds((ids) => [...ids, sheetId]);
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [setSheetIds, sheetId]);
-  return accessibleSheetId !== undefined && accessibleSheetId !== sheetId;
+  return { isCovered: accessibleSheetId !== undefined && accessibleSheetId !== sheetId };
 }

@@ -20,7 +20,7 @@ import { Text } from "../components/text";
 import { ContentColumn } from "../layout/content-column";
 import { SafeAreaSpacer } from "../layout/safe-area-spacer";
 import { DISCARD_CONFIRMATION, useConfirmation } from "./confirmation";
-import { useIsSheetCovered } from "./sheet-host";
+import { useSheetRegistration } from "./sheet-host";
 
 export const IsInSheetContext = createContext(false);
 
@@ -68,7 +68,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const requestConfirmation = useConfirmation();
-  const isCovered = useIsSheetCovered();
+  const { isCovered } = useSheetRegistration();
 
   const modalRef = useRef<BottomSheetModal>(null);
 

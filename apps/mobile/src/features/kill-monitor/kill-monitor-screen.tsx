@@ -9,8 +9,10 @@ import { OutdatedSheetNotice } from "../../components/outdated-sheet-notice";
 import { ReplacedSheetNotice } from "../../components/replaced-sheet-notice";
 import { ScreenHeader } from "../../components/screen-header";
 import { describeMissingKillInputs } from "../../presentation/kill-sheet/missing-kill-inputs";
+import { describeMixedMud } from "../../presentation/kill-sheet/warning-messages";
 import { KILL_METHOD_LABELS } from "../../presentation/labels";
 import { truncateWellName } from "../../presentation/well-subtitle";
+import { useQuantityFormatter } from "../../state/use-settings";
 import { ForecastLink } from "../forecast";
 import { LivePanel } from "./components/live-panel";
 import { LogCharts, LogList } from "./components/log-sections";
@@ -75,19 +77,24 @@ function PlannedKillScreen({ plan, methodSelection }: PlannedKillScreenProps): R
 }
 
 export function KillMonitorScreen(): ReactElement {
-  const { well, sheet, results } = useRouteKillSheet();
+  const { well, sheet, results, continuation } = useRouteKillSheet();
+  const formatter = useQuantityFormatter(well.unitSystem);
   const methodSelection = useKillMethod();
   const { method } = methodSelection;
   const planResult = useMemo(() => createKillPlan(sheet.snapshot, sheet, results, method), [sheet, results, method]);
-  if (planResult.ok) return <PlannedKillScreen plan={planResult.value} methodSelection={methodSelection} />;
 
-  return (
-    <Screen header={<ScreenHeader title={TITLE} subtitle={well.name} />}>
-      <IncompleteSheetState
-        icon="gauge"
-        title="Not ready to track"
-        description={describeMissingKillInputs(planResult.errors)}
-      />
-    </Screen>
-  );
+  function renderUntrackedState(title: string, description: string): ReactElement {
+    return (
+      <Screen header={<ScreenHeader title={TITLE} subtitle={well.name} />}>
+        <IncompleteSheetState icon="gauge" title={title} description={description} />
+      </Screen>
+    );
+  }
+
+  if (continuation.kind === "mixedMud") {
+    const { title, detail } = describeMixedMud(continuation.pumpedKmw, formatter);
+    return renderUntrackedState(title, `${detail} To go back to the earlier sheet, delete this one.`);
+  }
+  if (!planResult.ok) return renderUntrackedState("Not ready to track", describeMissingKillInputs(planResult.errors));
+  return <PlannedKillScreen plan={planResult.value} methodSelection={methodSelection} />;
 }

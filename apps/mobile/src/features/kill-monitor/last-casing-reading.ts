@@ -1,8 +1,9 @@
-import { hasReachedMaasp, locateKillFluids } from "@standpipe/engine";
+import { hasReachedMaasp, locateKillFluids, type KillPosition } from "@standpipe/engine";
+import { hasInflux } from "../../presentation/schematic/kill-fluids";
 import { formatClockTime } from "../../presentation/time-formats";
 import { selectMaaspFigure } from "./monitor-figures";
 import { isInfluxAboveShoe } from "./monitor-messages";
-import type { LiveMonitorProps } from "./use-kill-monitor";
+import type { KillMonitor, LiveMonitorProps } from "./use-kill-monitor";
 
 interface LastCasingReading {
   readonly pressure: number;
@@ -14,8 +15,18 @@ interface LastCasingReading {
   readonly hasInfluxAboveShoe: boolean;
 }
 
+/** In an enlarged hole the influx surfaces late. It can be where the forecast has it at this fraction of the strokes. */
+const LATE_INFLUX_STROKE_FRACTION = 0.8;
+
+function isInfluxLikelyAboveShoe({ plan, sheet, forecastSamples }: KillMonitor, position: KillPosition): boolean {
+  const fluids = locateKillFluids(plan, position, forecastSamples);
+  if (hasInflux(fluids)) return isInfluxAboveShoe(sheet.snapshot, fluids);
+  const earlierPosition = { ...position, strokes: position.strokes * LATE_INFLUX_STROKE_FRACTION };
+  return hasInflux(locateKillFluids(plan, earlierPosition, forecastSamples));
+}
+
 export function assessLastCasingReading({ monitor, counter }: LiveMonitorProps): LastCasingReading | undefined {
-  const { plan, log, sheet, forecastSamples, formatter } = monitor;
+  const { log, formatter } = monitor;
   const reading = log.readings.filter(({ casingPressure }) => casingPressure !== undefined).at(-1);
   if (reading?.casingPressure === undefined) return undefined;
 
@@ -27,6 +38,6 @@ export function assessLastCasingReading({ monitor, counter }: LiveMonitorProps):
         ? `${formatter.formatQuantity(reading.strokes, "strokes").value} strokes`
         : formatClockTime(reading.timestamp),
     reachedMaasp: maasp !== undefined && hasReachedMaasp(reading.casingPressure, maasp) ? maasp : undefined,
-    hasInfluxAboveShoe: isInfluxAboveShoe(sheet.snapshot, locateKillFluids(plan, reading, forecastSamples)),
+    hasInfluxAboveShoe: isInfluxLikelyAboveShoe(monitor, reading),
   };
 }

@@ -23,7 +23,7 @@ export const MILESTONE_LABELS: Readonly<Record<KillMilestone["name"], string>> =
 
 export const METHOD_CHANGE_MESSAGE = {
   title: "Zero the rig’s counter when kill mud starts",
-  detail: "The strokes of original mud on the previous sheet do not count.",
+  detail: "The strokes on the previous sheet do not count.",
 } as const satisfies Message;
 
 export const EXPIRED_COUNT_MESSAGE = {

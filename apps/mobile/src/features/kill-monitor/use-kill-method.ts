@@ -1,9 +1,7 @@
 import {
   createKillPlan,
   getFirstStageName,
-  hasPumpedKillMud,
   hasPumpingBegun,
-  isKillUnderway,
   KILL_METHODS,
   type KillMethod,
   type KillPlan,
@@ -33,17 +31,15 @@ function moveLogToPlan(log: KillLog, plan: KillPlan): KillLog {
   };
 }
 
-function findFixedMethod({ log, previousLog }: RouteKillSheet): KillMethod | undefined {
+function findFixedMethod({ log, continuation }: RouteKillSheet): KillMethod | undefined {
   if (log && hasPumpingBegun(log.events)) return log.method;
-  if (previousLog && isKillUnderway(previousLog.events) && hasPumpedKillMud(previousLog.events))
-    return previousLog.method;
-  return undefined;
+  return continuation.kind === "continued" && continuation.isMethodFixed ? continuation.method : undefined;
 }
 
 /** The method of the route's sheet: the fixed one, its log's, the selected one, the route's or the replaced sheet's. */
 export function useKillMethod(): KillMethodSelection {
   const routeSheet = useRouteKillSheet();
-  const { sheet, results, log, previousLog } = routeSheet;
+  const { sheet, results, log, previousMethod } = routeSheet;
   const parameters = useLocalSearchParams<{ method?: string }>();
   const appStore = useAppStore();
   // A screen stays mounted when a replacement takes over its route.
@@ -60,7 +56,7 @@ export function useKillMethod(): KillMethodSelection {
 
   return {
     method:
-      fixedMethod ?? log?.method ?? methodsBySheetId[sheet.id] ?? routeMethod ?? previousLog?.method ?? "waitAndWeight",
+      fixedMethod ?? log?.method ?? methodsBySheetId[sheet.id] ?? routeMethod ?? previousMethod ?? "waitAndWeight",
     isFixed: fixedMethod !== undefined,
     selectMethod,
   };

@@ -1,6 +1,5 @@
 import {
   forecastCasingPressure,
-  isKillUnderway,
   listCarriedOverEvents,
   type KillPlan,
   type KillProgress,
@@ -35,12 +34,12 @@ export interface LiveMonitorProps extends MonitorProps {
 }
 
 export function useKillMonitor(plan: KillPlan): KillMonitor {
-  const { sheet, data, log, previousLog } = useRouteKillSheet();
+  const { sheet, data, log, continuation } = useRouteKillSheet();
   const display = useDisplaySettings();
   const formatter = useQuantityFormatter(sheet.snapshot.unitSystem);
   const { method } = plan;
   const forecastResult = useMemo(() => forecastCasingPressure(sheet.snapshot, sheet, method), [sheet, method]);
-  const initialEvents = previousLog ? listCarriedOverEvents(plan, previousLog.method, previousLog.events) : [];
+  const initialEvents = listCarriedOverEvents(plan, continuation);
   const figures = createSheetFigures(data);
 
   return {
@@ -48,7 +47,7 @@ export function useKillMonitor(plan: KillPlan): KillMonitor {
     plan,
     figures,
     formatter,
-    hasMethodChanged: previousLog !== undefined && isKillUnderway(previousLog.events) && previousLog.method !== method,
+    hasMethodChanged: continuation.kind === "continued" && continuation.method !== method,
     steps: describeKillSteps(data, figures, display),
     log: log ?? { id: sheet.id, wellId: sheet.wellId, method, events: initialEvents, readings: [] },
     forecastSamples: forecastResult.ok ? forecastResult.value.forecastSamples : undefined,

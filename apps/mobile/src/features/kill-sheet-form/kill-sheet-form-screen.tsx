@@ -1,3 +1,4 @@
+import { hasKillEnded, hasPumpedKillMud } from "@standpipe/engine";
 import { Button, Card, Screen } from "@standpipe/ui";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -47,7 +48,7 @@ function KillSheetFormScreen(options: KillSheetFormOptions): ReactElement {
       {pumpedKillMud && (
         <>
           <PumpedKillMudNotice
-            well={well}
+            well={sheet.snapshot}
             pumpedKillMud={pumpedKillMud}
             onSelect={(mudWeight) => form.setValues({ mudWeight })}
           />
@@ -79,12 +80,16 @@ export function NewKillSheetScreen(): ReactElement {
 
 export function EditKillSheetScreen(): ReactElement {
   const routeSheet = useRouteKillSheet();
-  const { well, sheet, changes } = routeSheet;
+  const { well, sheet, changes, log } = routeSheet;
+  const events = log?.events ?? [];
+  // After the kill, an edit can hold new readings that were taken with kill mud in the well.
+  const endEvent = hasKillEnded(events) && hasPumpedKillMud(events) ? events.at(-1) : undefined;
   return (
     <KillSheetFormScreen
       well={resolveSheetWell(routeSheet, well)}
       initialSheet={sheet}
       oldSheet={sheet}
+      pumpedKillMud={endEvent && { kmw: sheet.results.kmw, timestamp: endEvent.timestamp }}
       isDraft={changes.length > 0}
       onCalculated={(sheetId) => router.dismissTo(`/kill-sheets/${sheetId}`)}
     />

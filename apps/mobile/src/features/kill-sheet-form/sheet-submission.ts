@@ -15,7 +15,7 @@ export interface SheetSource {
   readonly oldSheet?: KillSheetContent;
   /** An edit of a draft changes nothing in the well. */
   readonly isDraft?: boolean;
-  /** Set for a new sheet whose mud weight the user must choose. */
+  /** Set if the user must choose the mud weight. */
   readonly pumpedKillMud?: PumpedKillMud;
 }
 
@@ -40,7 +40,9 @@ function createEditedWell(
     const mergedWell = mergeSlowRate(mergeSheetInputs(well, sheet, currentTime), sheet, filledRate, currentTime);
     return pumpedKillMud ? { ...mergedWell, mudWeightUpdatedAt: currentTime } : mergedWell;
   }
-  if (isDraft || !hasWellInputEdits(oldSheet, sheet)) return undefined;
+  // The change to kill mud is no correction of the conditions under which the well's slow rate was taken.
+  const hasNewMud = pumpedKillMud !== undefined && sheet.snapshot.mudWeight !== oldSheet.snapshot.mudWeight;
+  if (isDraft || hasNewMud || !hasWellInputEdits(oldSheet, sheet)) return undefined;
   return mergeSheetEdits(well, oldSheet, sheet, filledRate, currentTime);
 }
 

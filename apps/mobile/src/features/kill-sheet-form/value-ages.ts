@@ -1,4 +1,4 @@
-import { hasExpired } from "@standpipe/engine";
+import { isValueExpired } from "@standpipe/engine";
 import { formatAge } from "../../presentation/time-formats";
 import type { Well } from "../../state/well-assembly";
 import type { InitialSheet } from "./kill-sheet-form";
@@ -36,7 +36,7 @@ export function describeValueAge(
 
   const updatedAt = well[timeName] ?? well.createdAt;
   const age = formatAge(updatedAt, currentTimestamp);
-  return canExpire && hasExpired(Date.parse(updatedAt), currentTimestamp)
+  return canExpire && isValueExpired(Date.parse(updatedAt), currentTimestamp)
     ? { description: `Old: updated ${age}`, hasWarning: true }
     : { description: `Updated ${age}`, hasWarning: false };
 }

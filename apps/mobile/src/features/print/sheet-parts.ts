@@ -1,15 +1,11 @@
 import { createQuantityFormatter, type DisplaySettings } from "@standpipe/engine";
 import type { Figure } from "../../presentation/figures/figure";
+import { CHOKE_LINE_NOTE, getBariteNote, getMaaspNote } from "../../presentation/kill-sheet/figure-notes";
 import { INFLUX_TYPE_LABELS } from "../../presentation/kill-sheet/influx-figures";
 import type { TableModel } from "../../presentation/kill-sheet/schedule-tables";
 import type { SheetData } from "../../presentation/kill-sheet/sheet-data";
 import type { SheetFigures } from "../../presentation/kill-sheet/sheet-figures";
-import {
-  CHOKE_LINE_NOTE,
-  getBariteNote,
-  getMaaspNote,
-  listSheetWarnings,
-} from "../../presentation/kill-sheet/sheet-notices";
+import { listSheetWarnings } from "../../presentation/kill-sheet/sheet-notices";
 import { uncapitalizeLabel } from "../../presentation/text-formats";
 import { createFigureListBlocks, createFormulaBlocks, createKeyFiguresBlock, type KeyFigure } from "./figure-blocks";
 import { createGeometryBlocks } from "./geometry-blocks";

@@ -122,7 +122,7 @@ export function describeKillSteps(
     confirmInfluxOut: { title: "Shut-in check", detail: influxOutCondition },
     holdCasingPressure: {
       title: "Kill mud to the bit",
-      detail: `Pump kill mud to the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}, holding casing pressure at ${heldCasingPressure}.`,
+      detail: `Pump kill mud to the bit${formatParenthesizedValue(segments.surfaceToBit.strokes)}, holding casing pressure constant, near ${heldCasingPressure}.`,
     },
     holdFcp: {
       title: "Kill mud to surface",

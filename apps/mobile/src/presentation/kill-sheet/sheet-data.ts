@@ -12,4 +12,6 @@ export interface SheetData {
   readonly input: Partial<KillSheetInput>;
   readonly results: PreKickResults & Partial<KillSheetResults>;
   readonly slowRateExpiryCause?: SlowRateExpiryCause;
+  /** Another kill mud weight that was pumped on a replaced sheet. */
+  readonly pumpedKmw?: number;
 }

@@ -1,9 +1,8 @@
-import { hasReachedMaasp, type QuantityFormatter } from "@standpipe/engine";
+import { type QuantityFormatter } from "@standpipe/engine";
 import type { Message, Severity } from "@standpipe/ui";
-import type { Figure } from "../figures/figure";
 import type { SheetData } from "./sheet-data";
 import { describeOldSlowRate } from "./slow-rate-messages";
-import { describeKillSheetWarning, getWarningSeverity } from "./warning-messages";
+import { describeKillSheetWarning, describeMixedMud, getWarningSeverity } from "./warning-messages";
 
 interface SheetWarning extends Message {
   readonly severity: Severity;
@@ -21,30 +20,17 @@ export const DRILLERS_SCHEDULE_MESSAGE = {
   detail: "Following this schedule with original mud underbalances the well.",
 } as const satisfies Message;
 
-/** Qualifies a subsea well's full circulation. */
-export const CHOKE_LINE_NOTE = "Via choke line";
-
-/** Returns a note for a MAASP that allows no casing pressure at all. */
-export function getMaaspNote({ value }: Figure): string | undefined {
-  return value !== undefined && hasReachedMaasp(0, value) ? "No margin" : undefined;
-}
-
-/** Returns a note for barite figures that cover only the mud in the well. */
-export function getBariteNote({ input }: SheetData): string | undefined {
-  return input.activePitVolume === undefined ? "Pits not included" : undefined;
-}
-
 /** Returns the warnings that the result and the PDF show. */
 export function listSheetWarnings(
-  { results, slowRateExpiryCause }: SheetData,
+  { results, slowRateExpiryCause, pumpedKmw }: SheetData,
   formatter: QuantityFormatter,
 ): SheetWarning[] {
-  const warnings = results.warnings.map((warning) => ({
+  const warnings: SheetWarning[] = results.warnings.map((warning) => ({
     severity: getWarningSeverity(warning),
     needsGeometry: warning.code === "geometryIncomplete" || warning.code === "surveyMissing",
     ...describeKillSheetWarning(warning, formatter),
   }));
-  return slowRateExpiryCause
-    ? [...warnings, { severity: "warning", ...describeOldSlowRate(slowRateExpiryCause) }]
-    : warnings;
+  if (pumpedKmw !== undefined) warnings.unshift({ severity: "error", ...describeMixedMud(pumpedKmw, formatter) });
+  if (slowRateExpiryCause) warnings.push({ severity: "warning", ...describeOldSlowRate(slowRateExpiryCause) });
+  return warnings;
 }

@@ -97,3 +97,10 @@ export function describeUnconfirmedMudWeight(
     detail: `Kill mud of ${formatText(kmw, "density", "up")} was pumped, but the well is still entered as ${formatText(mudWeight, "density", "entered")}.`,
   };
 }
+
+export function describeMixedMud(pumpedKmw: number, { formatText }: QuantityFormatter): Required<Message> {
+  return {
+    title: "Do not pump to this schedule",
+    detail: `Kill mud of ${formatText(pumpedKmw, "density", "up")} is already in the well, and this sheet assumes original mud alone. Follow the rig’s procedure for a change of kill weight.`,
+  };
+}

@@ -109,6 +109,23 @@ describe("a reading", () => {
     expect(screen.queryByText(/^The shoe may break down/)).toBeNull();
   });
 
+  test("over MAASP raises no alert when the influx surfaces later than forecast", async () => {
+    await startKill({ methodLabel: "Driller’s" });
+
+    // Bottoms-up is 4696 strokes.
+    await logReading({ "Casing pressure": "1500", Strokes: "4750" });
+
+    expect(screen.queryByText(/^The shoe may break down/)).toBeNull();
+  });
+
+  test("over MAASP raises the alert long after the influx is out", async () => {
+    await startKill({ methodLabel: "Driller’s" });
+
+    await logReading({ "Casing pressure": "1500", Strokes: "6000" });
+
+    expect(screen.getByText(/^The shoe may break down/)).toBeOnTheScreen();
+  });
+
   test("under MAASP clears the alert", async () => {
     await startKill();
     await logReading({ "Casing pressure": "1500" });

@@ -1,6 +1,7 @@
 import { ListCard, Section } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { FieldRow } from "../../../components/form/field-row";
+import { useFormValue } from "../../../components/form/use-app-form";
 import { QuantityValue } from "../../../components/quantity-value";
 import { formatAge } from "../../../presentation/time-formats";
 import { useCurrentTimestamp } from "../../../state/use-current-timestamp";
@@ -24,6 +25,7 @@ export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRow
   const { unitSystem } = snapshot;
   const { formatText } = useQuantityFormatter(unitSystem);
   const currentTimestamp = useCurrentTimestamp();
+  const isMudWeightPrefilled = useFormValue(form, "mudWeight") === snapshot.mudWeight;
 
   function describeAge(groupName: ValueGroupName): ValueAge | undefined {
     return describeValueAge(groupName, sheet, well, currentTimestamp);
@@ -45,7 +47,7 @@ export function PreRecordedRows({ controller, incompleteGroups }: PreRecordedRow
         {!pumpedKillMud && (
           <ReviewRow
             title="Mud weight"
-            {...describeAge("mudWeight")}
+            {...(isMudWeightPrefilled ? describeAge("mudWeight") : { description: "At shut-in" })}
             value={<QuantityValue value={snapshot.mudWeight} quantity="density" unitSystem={unitSystem} />}
           >
             {(wasTapped) => <FieldRow form={form} names={["mudWeight"]} hasAutoFocus={wasTapped} />}

@@ -2,10 +2,10 @@ import { ListCard, Section } from "@standpipe/ui";
 import type { ReactElement } from "react";
 import { FigureRow } from "../../../components/figures/figure-row";
 import type { Figure } from "../../../presentation/figures/figure";
+import { getBariteNote } from "../../../presentation/kill-sheet/figure-notes";
 import { INFLUX_TYPE_LABELS } from "../../../presentation/kill-sheet/influx-figures";
 import { listInputFigures } from "../../../presentation/kill-sheet/input-figures";
 import { listSegmentFigures } from "../../../presentation/kill-sheet/segment-figures";
-import { getBariteNote } from "../../../presentation/kill-sheet/sheet-notices";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
 

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import { LimitBar } from "../../../components/limit-bar";
-import { getMaaspNote } from "../../../presentation/kill-sheet/sheet-notices";
+import { getMaaspNote } from "../../../presentation/kill-sheet/figure-notes";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { SheetViewProps } from "./sheet-view-props";
 

@@ -20,11 +20,11 @@ test("zeroes the counter for each of the Driller's two circulations", () => {
 });
 
 test.each([
-  ["vertical", {}, "casing pressure at SIDPP (520 psi)"],
+  ["vertical", {}, "casing pressure constant, near SIDPP (520 psi)"],
   // 450 - 150
-  ["subsea", {}, "casing pressure at SIDPP less choke line friction (300 psi)"],
-  ["subsea", { chokeLineFriction: 500 }, "casing pressure at SIDPP less choke line friction (0 psi)"],
-  ["subsea", { chokeLineFriction: undefined }, "casing pressure at SIDPP less choke line friction."],
+  ["subsea", {}, "casing pressure constant, near SIDPP less choke line friction (300 psi)"],
+  ["subsea", { chokeLineFriction: 500 }, "casing pressure constant, near SIDPP less choke line friction (0 psi)"],
+  ["subsea", { chokeLineFriction: undefined }, "casing pressure constant, near SIDPP less choke line friction."],
 ])("gives the casing pressure to hold with kill mud on the %s well with %p", (sampleId, overrides, expectedText) => {
   expect(listStepDetails(sampleId, "drillers", overrides)).toContainEqual(expect.stringContaining(expectedText));
 });
