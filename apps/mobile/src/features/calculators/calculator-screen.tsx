@@ -5,6 +5,7 @@ import { CrossCheckNotice } from "../../components/cross-check-notice";
 import { NotFoundScreen } from "../../components/not-found-screen";
 import type { Calculator } from "./calculator";
 import { findCalculator } from "./calculator-groups";
+import { CalculatorOutputProvider } from "./calculator-output";
 import { CalculatorHeader } from "./components/calculator-header";
 import { FieldGroups } from "./components/field-groups";
 import { LeadResult } from "./components/lead-result";
@@ -20,16 +21,18 @@ interface CalculatorFormProps {
 function CalculatorForm({ calculator }: CalculatorFormProps): ReactElement {
   const controller = useCalculatorController(calculator);
   return (
-    <Screen header={<CalculatorHeader controller={controller} />} footer={<LeadResult controller={controller} />}>
-      <WellPicker controller={controller} />
-      <FieldGroups controller={controller} />
-      <WellNotices controller={controller} />
-      <ResultSections controller={controller} />
-      <Section title="Assumptions">
-        <Caption className="px-1 pb-2">{calculator.assumptions}</Caption>
-      </Section>
-      <CrossCheckNotice />
-    </Screen>
+    <CalculatorOutputProvider controller={controller}>
+      <Screen header={<CalculatorHeader controller={controller} />} footer={<LeadResult />}>
+        <WellPicker controller={controller} />
+        <FieldGroups controller={controller} />
+        <WellNotices controller={controller} />
+        <ResultSections />
+        <Section title="Assumptions">
+          <Caption className="px-1 pb-2">{calculator.assumptions}</Caption>
+        </Section>
+        <CrossCheckNotice />
+      </Screen>
+    </CalculatorOutputProvider>
   );
 }
 

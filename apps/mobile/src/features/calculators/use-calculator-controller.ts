@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import type { FieldDefinitions } from "../../components/form/field-definitions";
-import { createPrefills, isFieldActive } from "../../components/form/field-parsing";
+import { createPrefills } from "../../components/form/field-parsing";
 import { useAppForm, type AppForm } from "../../components/form/use-app-form";
 import { useServices } from "../../services/services";
 import { useAppStore } from "../../state/app-store-context";
 import { useDisplaySettings, useSettings } from "../../state/use-settings";
 import { assembleWell } from "../../state/well-assembly";
 import type { WellRecord } from "../../storage/schemas/well";
-import type { Calculator, CalculatorResults, CalculatorValues } from "./calculator";
-import { evaluateCalculator, findCalculatorIssue, type CalculatorSetup } from "./calculator-evaluation";
+import type { Calculator, CalculatorValues } from "./calculator";
+import { findCalculatorIssue, type CalculatorSetup } from "./calculator-evaluation";
 import { getWellFormValues } from "./calculator-values";
 import { createWellData, type WellData } from "./well-data";
 
@@ -65,19 +64,4 @@ export function useCalculatorController(calculator: Calculator): CalculatorContr
   }
 
   return { setup, form, wellValues, selectWell, restoreWellValues: () => fillFields(wellValues) };
-}
-
-/** Returns the results on every keystroke. */
-export function useCalculatorResults({ setup, form }: CalculatorController): CalculatorResults {
-  const texts = useWatch({ control: form.control });
-  return evaluateCalculator(setup, texts, form.parseTexts(texts));
-}
-
-/** Returns the labels of the fields on screen whose values are not the picked well's. */
-export function useChangedFieldLabels({ form, wellValues }: CalculatorController): string[] {
-  const texts = useWatch({ control: form.control });
-  const values = form.parseTexts(texts);
-  return Object.entries(form.fields)
-    .filter(([name, field]) => name in wellValues && isFieldActive(field, texts) && values[name] !== wellValues[name])
-    .map(([, { label }]) => label);
 }

@@ -4,7 +4,8 @@ import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FigurePressable, PressableFigureValue } from "../../../components/figures/figure-pressable";
 import { formatFigure } from "../../../presentation/figures/figure-explanation";
-import { useCalculatorResults, type ControllerProps } from "../use-calculator-controller";
+import { useDisplaySettings } from "../../../state/use-settings";
+import { useCalculatorOutput } from "../calculator-output";
 
 /** In points at the default text size. A smaller phone needs the space for its fields. */
 const LARGE_FIGURE_MINIMUM_WINDOW_WIDTH = 360;
@@ -12,12 +13,12 @@ const LARGE_FIGURE_MINIMUM_WINDOW_WIDTH = 360;
 const LARGE_FIGURE_MAXIMUM_LENGTH = 8;
 
 /** The screen's footer, which stays above the keyboard. It repeats the first warning, which can be out of view. */
-export function LeadResult({ controller }: ControllerProps): ReactElement {
-  const { lead, notices } = useCalculatorResults(controller);
+export function LeadResult(): ReactElement {
+  const { lead, notices } = useCalculatorOutput();
   const warning = notices?.find(({ severity }) => severity !== "info");
   const { width, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const valueLength = formatFigure(lead, controller.form.units.display)?.value.length ?? 0;
+  const valueLength = formatFigure(lead, useDisplaySettings())?.value.length ?? 0;
   const hasValue = lead.value !== undefined;
   const isCompact =
     isKeyboardVisible ||

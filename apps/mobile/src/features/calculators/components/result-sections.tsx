@@ -4,11 +4,11 @@ import { FigureRow } from "../../../components/figures/figure-row";
 import { FigureTile } from "../../../components/figures/figure-tile";
 import { FigureTileRow } from "../../../components/figures/figure-tile-row";
 import { LineChartCard } from "../../../components/line-chart-card";
-import { useCalculatorResults, type ControllerProps } from "../use-calculator-controller";
+import { useCalculatorOutput } from "../calculator-output";
 import { StepTableSection } from "./step-table-section";
 
-export function ResultSections({ controller }: ControllerProps): ReactElement {
-  const { notices, stepTable, chart, sections } = useCalculatorResults(controller);
+export function ResultSections(): ReactElement {
+  const { notices, stepTable, chart, sections } = useCalculatorOutput();
 
   return (
     <>

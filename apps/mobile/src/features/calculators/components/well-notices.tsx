@@ -5,7 +5,8 @@ import { describeKillSheetWarning } from "../../../presentation/kill-sheet/warni
 import { formatList, uncapitalizeLabel } from "../../../presentation/text-formats";
 import { useQuantityFormatter } from "../../../state/use-settings";
 import type { Calculator } from "../calculator";
-import { useChangedFieldLabels, type ControllerProps } from "../use-calculator-controller";
+import { useCalculatorOutput } from "../calculator-output";
+import type { ControllerProps } from "../use-calculator-controller";
 import type { WellData } from "../well-data";
 
 /** The fields that a well fills with its shoe depth. */
@@ -29,7 +30,7 @@ function WellWarnings({ calculator, wellData }: WellWarningsProps): ReactNode {
 
 export function WellNotices({ controller }: ControllerProps): ReactElement {
   const { calculator, wellData } = controller.setup;
-  const changedFieldsText = formatList(useChangedFieldLabels(controller).map(uncapitalizeLabel));
+  const changedFieldsText = formatList(useCalculatorOutput().changedFieldLabels.map(uncapitalizeLabel));
   return (
     <>
       {changedFieldsText !== "" && (
