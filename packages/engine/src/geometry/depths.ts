@@ -60,3 +60,7 @@ export function getBopDepth(well: WellModel): number {
   if (well.bopType === "surface") return 0;
   return findDeepestSection(well.holeSections.filter(({ kind }) => kind === "riser"))?.bottomMd ?? getSeabedDepth(well);
 }
+
+export function isBitOffBottom(well: WellModel): boolean {
+  return isDeeper(getHoleDepth(well), well.mdBit);
+}

@@ -1,7 +1,7 @@
 import { interpolateCurve } from "../curve";
 import { convertQuantity } from "../units";
 import { WELL_SIZE_LIMITS, type SurveyStation, type WellModel } from "../well-model";
-import { extendsBelowRathole, getHoleDepth, isDeeper } from "./depths";
+import { extendsBelowRathole, isDeeper } from "./depths";
 import { createTvdCurve, listTrajectoryPoints, validateTrajectory, type TrajectoryPoint } from "./trajectory";
 
 /** A point within this TVD of the interpolated trajectory adds no information to it. */
@@ -32,12 +32,9 @@ export function needsSurveyStation(well: WellModel, point: SurveyStation): boole
 
 /** Returns the shoe and the bit of `oldWell` where `newWell` has moved them deeper and needs them as stations. */
 export function listPassedPoints(oldWell: WellModel, newWell: WellModel): TrajectoryPoint[] {
-  // The TVD of a bit that is off bottom is not a surveyed one.
-  const wasOnBottom = !isDeeper(getHoleDepth(oldWell), oldWell.mdBit);
   const movedPoints = listTrajectoryPoints(oldWell).filter(
     ({ kind, md }) =>
-      (kind === "shoe" && isDeeper(newWell.shoeMd, md)) ||
-      (kind === "bit" && wasOnBottom && isDeeper(newWell.mdBit, md)),
+      (kind === "shoe" && isDeeper(newWell.shoeMd, md)) || (kind === "bit" && isDeeper(newWell.mdBit, md)),
   );
   const passedPoints: TrajectoryPoint[] = [];
   for (const point of movedPoints) {

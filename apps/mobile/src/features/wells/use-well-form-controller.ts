@@ -1,5 +1,6 @@
 import {
   addSurveyStations,
+  isBitOffBottom,
   isNextHoleSection,
   listPassedPoints,
   type TrajectoryPoint,
@@ -45,7 +46,7 @@ export function useWellFormController({ storedWell, template, pumpedKillMud }: W
   const { saveUpdate } = useRecordUpdates();
   const confirmWellDeletion = useWellDeletion();
   const [newWellId] = useState(generateId);
-  const [isDepthCorrection, setIsDepthCorrection] = useState(false);
+  const [isDepthCorrection, setIsDepthCorrection] = useState(storedWell !== undefined && isBitOffBottom(storedWell));
 
   const initialWell = storedWell ?? template;
   const base = initialWell ?? createEmptyWellBase({ id: newWellId, unitSystem });

@@ -253,3 +253,13 @@ describe("survey stations", () => {
     expect(screen.getByText("TVD changes by more than MD")).toBeOnTheScreen();
   });
 });
+
+test("running back to bottom adds no survey station", async () => {
+  const store = await renderGeometry({ mdBit: 9500, tvdBit: 8975 });
+  await pressControl(/^Update depth/);
+  await fillFields({ "Bit MD": "10000" });
+
+  await pressControl("Save");
+
+  expect(store.readRecords("wells")).toMatchObject([{ mdBit: 10_000, surveyStations: [] }]);
+});

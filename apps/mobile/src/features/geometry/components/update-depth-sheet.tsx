@@ -1,5 +1,6 @@
 import {
   canShortenHole,
+  isBitOffBottom,
   listPassedPoints,
   updateBitDepth,
   type BitDepth,
@@ -30,7 +31,8 @@ export function UpdateDepthSheet<Well extends WellModel>({
   onClose,
 }: UpdateDepthSheetProps<Well>): ReactElement {
   const formatter = useQuantityFormatter(well.unitSystem);
-  const [isCorrection, setIsCorrection] = useState(false);
+  // The TVD of a bit that is off bottom is rarely a surveyed one, so by default it does not become a station.
+  const [isCorrection, setIsCorrection] = useState(isBitOffBottom(well));
 
   function selectCause({ mdBit }: BitDepth): DepthChangeCause {
     if (isCorrection) return "depthCorrected";
