@@ -78,3 +78,16 @@ test("the appearance setting overrides the system theme", async () => {
     .evaluate((title) => getComputedStyle(title).color);
   assert.equal(titleColor, "rgb(245, 246, 247)");
 });
+
+test("on a narrow phone, a field's error comes before the next line of fields", async () => {
+  const page = await openScreen({ ...GEOMETRY, width: 320 });
+  await tapControl(page, /^Collars/);
+  await fillFields(page, { OD: "9" });
+
+  await tapControl(page, "Save");
+  await waitForAnimations(page);
+
+  const errorBox = await page.getByText("Pipe larger than hole").boundingBox();
+  const lengthBox = await page.getByRole("textbox", { name: "Length" }).boundingBox();
+  assert.ok(errorBox.y < lengthBox.y);
+});
