@@ -10,7 +10,7 @@ export interface PreviousKill {
 }
 
 /**
- * - `new`: nothing was pumped, or the replacement starts from the pumped kill mud.
+ * - `new`: nothing was pumped, or the replacement starts from the kill mud of an ended kill.
  * - `continued`: the previous count applies, with the same method.
  * - `mixedMud`: the well holds a kill mud that the replacement does not model, so its schedule does not apply.
  */
@@ -29,8 +29,9 @@ export function resolveKillContinuation(
   const hasEnded = hasKillEnded(previousKill.events);
   if (!hasPumpedKillMud(previousKill.events))
     return hasEnded ? { kind: "new" } : { ...previousKill, kind: "continued", isMethodFixed: false };
-  if (kmw === previousKill.kmw) return { ...previousKill, kind: "continued", isMethodFixed: !hasEnded };
-  return mudWeight >= previousKill.kmw ? { kind: "new" } : { kind: "mixedMud", pumpedKmw: previousKill.kmw };
+  if (hasEnded && mudWeight >= previousKill.kmw) return { kind: "new" };
+  if (kmw === previousKill.kmw) return { ...previousKill, kind: "continued", isMethodFixed: true };
+  return { kind: "mixedMud", pumpedKmw: previousKill.kmw };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { hasReachedMaasp, locateKillFluids, type KillPosition } from "@standpipe/engine";
+import { hasReachedMaasp, locateKillFluids, type PumpState } from "@standpipe/engine";
 import { hasInflux } from "../../presentation/schematic/kill-fluids";
 import { formatClockTime } from "../../presentation/time-formats";
 import { selectMaaspFigure } from "./monitor-figures";
@@ -18,11 +18,11 @@ interface LastCasingReading {
 /** In an enlarged hole the influx surfaces late. It can be where the forecast has it at this fraction of the strokes. */
 const LATE_INFLUX_STROKE_FRACTION = 0.8;
 
-function isInfluxLikelyAboveShoe({ plan, sheet, forecastSamples }: KillMonitor, position: KillPosition): boolean {
+function isInfluxLikelyAboveShoe({ plan, sheet, forecastSamples }: KillMonitor, position: PumpState): boolean {
   const fluids = locateKillFluids(plan, position, forecastSamples);
   if (hasInflux(fluids)) return isInfluxAboveShoe(sheet.snapshot, fluids);
   const earlierPosition = { ...position, strokes: position.strokes * LATE_INFLUX_STROKE_FRACTION };
-  return hasInflux(locateKillFluids(plan, earlierPosition, forecastSamples));
+  return position.isPumping && hasInflux(locateKillFluids(plan, earlierPosition, forecastSamples));
 }
 
 export function assessLastCasingReading({ monitor, counter }: LiveMonitorProps): LastCasingReading | undefined {

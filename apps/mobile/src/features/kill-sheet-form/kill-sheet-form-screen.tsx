@@ -50,7 +50,7 @@ function KillSheetFormScreen(options: KillSheetFormOptions): ReactElement {
           <PumpedKillMudNotice
             well={sheet.snapshot}
             pumpedKillMud={pumpedKillMud}
-            onSelect={(mudWeight) => form.setValues({ mudWeight })}
+            onSelect={controller.selectMudWeight}
           />
           <Card>
             <FieldRow form={form} names={["mudWeight"]} isLastRow={incompleteGroups.length === 0} />

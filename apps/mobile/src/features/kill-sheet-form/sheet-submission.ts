@@ -36,13 +36,13 @@ function createEditedWell(
   { sheet, filledRate }: FormContent,
   currentTime: string,
 ): Well | undefined {
-  if (!oldSheet) {
+  // An edit that starts from the kill mud is a new kick, not a correction.
+  const isNewKick = pumpedKillMud !== undefined && sheet.snapshot.mudWeight !== oldSheet?.snapshot.mudWeight;
+  if (!oldSheet || (isNewKick && !isDraft)) {
     const mergedWell = mergeSlowRate(mergeSheetInputs(well, sheet, currentTime), sheet, filledRate, currentTime);
     return pumpedKillMud ? { ...mergedWell, mudWeightUpdatedAt: currentTime } : mergedWell;
   }
-  // The change to kill mud is no correction of the conditions under which the well's slow rate was taken.
-  const hasNewMud = pumpedKillMud !== undefined && sheet.snapshot.mudWeight !== oldSheet.snapshot.mudWeight;
-  if (isDraft || hasNewMud || !hasWellInputEdits(oldSheet, sheet)) return undefined;
+  if (isDraft || !hasWellInputEdits(oldSheet, sheet)) return undefined;
   return mergeSheetEdits(well, oldSheet, sheet, filledRate, currentTime);
 }
 

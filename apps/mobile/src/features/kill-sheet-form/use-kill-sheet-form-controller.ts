@@ -30,9 +30,12 @@ interface KillSheetFormController {
   readonly updateSelections: (selections: SheetSelections) => void;
   /** Fills the slow rate's fields, or clears them without `rate`. */
   readonly fillSlowRate: (rate: SlowRateReading | undefined) => void;
+  /** Fills the mud weight. Another mud than the sheet's also clears the readings that were taken with that one. */
+  readonly selectMudWeight: (mudWeight: number) => void;
   readonly calculateSheet: () => Promise<void>;
 }
 
+const READING_NAMES = ["sidpp", "sicp", "pitGain"] as const;
 const RATE_CONFIRMATION_BUTTONS = { confirmLabel: "Yes, calculate", cancelLabel: "Keep editing", isDestructive: false };
 
 export function useKillSheetFormController({ onCalculated, ...source }: KillSheetFormOptions): KillSheetFormController {
@@ -66,6 +69,15 @@ export function useKillSheetFormController({ onCalculated, ...source }: KillShee
     setFilledRate(values);
   }
 
+  function selectMudWeight(mudWeight: number): void {
+    const values = form.getValues();
+    const outdatedNames =
+      mudWeight === initialMudWeight
+        ? []
+        : READING_NAMES.filter((name) => values[name] !== undefined && values[name] === initialSheet[name]);
+    form.setValues({ ...Object.fromEntries(outdatedNames.map((name) => [name, undefined])), mudWeight });
+  }
+
   return {
     form,
     well,
@@ -73,6 +85,7 @@ export function useKillSheetFormController({ onCalculated, ...source }: KillShee
     sheet,
     updateSelections: (newSelections) => setSelections((oldSelections) => ({ ...oldSelections, ...newSelections })),
     fillSlowRate,
+    selectMudWeight,
     calculateSheet: () =>
       form.submitValues(async ({ mudWeight, ...values }) => {
         const question = describeUnchangedPressures(filledRate, values, formatter);

@@ -101,6 +101,6 @@ export function describeUnconfirmedMudWeight(
 export function describeMixedMud(pumpedKmw: number, { formatText }: QuantityFormatter): Required<Message> {
   return {
     title: "Do not pump to this schedule",
-    detail: `Kill mud of ${formatText(pumpedKmw, "density", "up")} is already in the well, and this sheet assumes original mud alone. Follow the rig’s procedure for a change of kill weight.`,
+    detail: `Kill mud of ${formatText(pumpedKmw, "density", "up")} is already in the well, but this sheet assumes one mud throughout. Follow the rig’s procedure for a change of kill weight.`,
   };
 }

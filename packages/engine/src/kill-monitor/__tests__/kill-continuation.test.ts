@@ -19,14 +19,15 @@ describe("resolveKillContinuation", () => {
     expect(resolveKillContinuation({ method: "drillers", kmw: 12, events: [] }, SAME_MUDS)).toEqual({ kind: "new" });
   });
 
-  test.each([
-    ["pumpsOff", true],
-    ["ended", false],
-  ])("continues with the same kill mud after %s, with a fixed method: %s", (kind, isMethodFixed) => {
+  test.each(["pumpsOff", "ended"])("continues by the same method with the same kill mud after %s", (kind) => {
     expect(resolveKillContinuation(createPreviousKill(kind), SAME_MUDS)).toMatchObject({
       kind: "continued",
-      isMethodFixed,
+      isMethodFixed: true,
     });
+  });
+
+  test("reports mixed mud when the kill mud becomes the mud weight before the kill has ended", () => {
+    expect(resolveKillContinuation(createPreviousKill("pumpsOff"), { mudWeight: 11, kmw: 12 }).kind).toBe("mixedMud");
   });
 
   test.each([10.5, 11.6])("reports mixed mud when the kill mud weight becomes %d ppg", (kmw) => {
@@ -36,8 +37,8 @@ describe("resolveKillContinuation", () => {
     });
   });
 
-  test("starts a new kill from the pumped kill mud", () => {
-    expect(resolveKillContinuation(createPreviousKill("ended"), { mudWeight: 11, kmw: 11.3 })).toEqual({ kind: "new" });
+  test.each([11, 11.3])("starts a new kill to %d ppg from the kill mud of an ended kill", (kmw) => {
+    expect(resolveKillContinuation(createPreviousKill("ended"), { mudWeight: 11, kmw })).toEqual({ kind: "new" });
   });
 
   test("continues a circulation of original mud with any kill mud weight", () => {

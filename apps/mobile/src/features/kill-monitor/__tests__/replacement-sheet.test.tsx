@@ -181,6 +181,20 @@ describe("a replacement sheet", () => {
     expect(screen.getByText("The slow rate is old")).toBeOnTheScreen();
   });
 
+  test("needs a new SIDPP when it starts from the kill mud", async () => {
+    await editEndedKill("drillers", 6400, "Use 11.0 ppg");
+
+    expect(screen.getByText("Enter SIDPP")).toBeOnTheScreen();
+  });
+
+  test("passes the kill mud to the well when it starts from it", async () => {
+    await editEndedKill("drillers", 6400, "Use 11.0 ppg", { SIDPP: "150" });
+
+    await navigateTo("/");
+
+    expect(screen.getByText("10000 ft MD · 11.0 ppg")).toBeOnTheScreen();
+  });
+
   test("keeps the count of an ended kill with the same kill mud", async () => {
     await editEndedKill("waitAndWeight", 2000, "Keep 10.0 ppg");
 
@@ -216,6 +230,21 @@ describe("a change of kill mud weight after kill mud was pumped", () => {
     await pressControl("Print");
 
     expect(getPrintedText(services)).toMatch(WARNING);
+  });
+
+  test("can be tracked once the old count is set to 0", async () => {
+    await startKill();
+    await pressControl("Pumps off");
+    await setStrokes("0");
+    await navigateTo(`${SHEET_URL}/edit`);
+    await fillFields({ SIDPP: "800" });
+    await pressControl("Calculate");
+    await pressControl("Track kill");
+    await setStrokes("0");
+
+    await pressControl("Pumps on");
+
+    expect(getScheduledPressure()).toBe("1400 psi");
   });
 
   test("is undone by deleting the new sheet", async () => {
