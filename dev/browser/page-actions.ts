@@ -49,6 +49,7 @@ export async function swipeLeft(page: Page, target: Locator): Promise<void> {
     });
   }
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await session.detach();
   await waitForAnimations(page);
 }
 

@@ -88,9 +88,10 @@ export async function startPreview(): Promise<Preview> {
     // Keeps a running development server from reloading the page.
     await page.routeWebSocket(/./, () => undefined);
     const session = await page.context().newCDPSession(page);
-    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
 
     return async (options) => {
+      // Sent for each screen, because another CDP session on the page clears it.
+      await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await page.setViewportSize({ width, height });
       await page.goto(`${origin}${options.path}?${createQuery({ ...phoneOptions, ...options })}`);
       await page.getByRole("heading").first().waitFor();

@@ -21,6 +21,13 @@ export const WELL_STATES: readonly ScreenState[] = [
   },
   { name: "home-damaged-data", path: "/", scenario: "damaged-data" },
   { name: "home-empty", path: "/", scenario: "empty" },
+  {
+    name: "home-search",
+    path: "/",
+    scenario: "many-wells",
+    prepare: (page) => fillFields(page, { "Search wells": "pet" }),
+  },
+  { name: "well-form-duplicate-after-kill", path: "/wells/vertical/duplicate", scenario: "completed-kill" },
   { name: "home-saving-paused", path: "/", scenario: "failing-reads" },
   {
     name: "home-not-saving",
