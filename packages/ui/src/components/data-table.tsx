@@ -31,7 +31,6 @@ interface DataTableProps {
 }
 
 const ROW_CLASSES = "flex-row items-center gap-1 px-4 py-1.5";
-const NUMERIC_COLUMN_CLASSES = "flex-1 text-right";
 
 const CELL_VARIANTS = { regular: "table", muted: "table", strong: "tableStrong", leading: "value" } as const;
 const COMPACT_CELL_VARIANTS = {
@@ -45,9 +44,16 @@ const ROW_PADDING = 16;
 /** A digit of a regular cell at the default text size. */
 const DIGIT_WIDTH = 8.6;
 
-/** Returns the width that keeps the longest number one digit apart from its neighbour. */
-function calculateMinimumColumnWidth(rows: readonly TableRow[], fontScale: number): number {
-  const characterCount = Math.max(...rows.flatMap(({ cells }) => cells.slice(1).map((text) => text.length)));
+/** A column with a number of this many characters gets more width. */
+const LONG_NUMBER_LENGTH = 8;
+
+/** Returns the character count of each column's longest cell. */
+function listColumnLengths(columns: readonly TableColumn[], rows: readonly TableRow[]): number[] {
+  return columns.map((_, index) => Math.max(0, ...rows.map(({ cells }) => cells[index]?.length ?? 0)));
+}
+
+/** Returns the width that keeps a number one digit apart from its neighbour. */
+function calculateMinimumColumnWidth(characterCount: number, fontScale: number): number {
   return (characterCount + 1) * DIGIT_WIDTH * Math.min(fontScale, MAXIMUM_FONT_SCALE.large);
 }
 
@@ -66,7 +72,7 @@ type FirstCellProps = BodyCellProps & Pick<TableRow, "description" | "hasWarning
 
 // The cells take only primitives, so that an unchanged one is not rendered again.
 
-function HeaderCell({ title, unit, emphasis, className }: TableColumn & { readonly className: string }): ReactElement {
+function HeaderCell({ title, unit, emphasis, className }: TableColumn & { readonly className?: string }): ReactElement {
   return (
     <Text
       variant="badge"
@@ -116,8 +122,12 @@ function FirstCell({ text, description, hasWarning, isCompact, className }: Firs
 export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }: DataTableProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const columnWidth = (useContentWidth() - 2 * ROW_PADDING) / (columns.length + (hasWideFirstColumn ? 0.5 : 0));
-  const isCompact = columnWidth < calculateMinimumColumnWidth(rows, fontScale);
-  const firstColumnClass = hasWideFirstColumn ? "flex-[1.5]" : "flex-1";
+  const numberLengths = listColumnLengths(columns, rows).slice(1);
+  const isCompact = columnWidth < calculateMinimumColumnWidth(Math.max(...numberLengths), fontScale);
+  const columnClasses = [
+    hasWideFirstColumn ? "flex-[1.5]" : "flex-1",
+    ...numberLengths.map((length) => (length >= LONG_NUMBER_LENGTH ? "flex-[1.25] text-right" : "flex-1 text-right")),
+  ];
 
   function renderCells({ cells, description, hasWarning }: TableRow): ReactElement[] {
     return columns.map(({ title, emphasis }, index) =>
@@ -128,7 +138,7 @@ export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }:
           isCompact={isCompact}
           description={description}
           hasWarning={hasWarning}
-          className={firstColumnClass}
+          className={columnClasses[index]}
         />
       ) : (
         <BodyCell
@@ -136,7 +146,7 @@ export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }:
           text={cells[index]}
           isCompact={isCompact}
           emphasis={emphasis}
-          className={NUMERIC_COLUMN_CLASSES}
+          className={columnClasses[index]}
         />
       ),
     );
@@ -146,13 +156,7 @@ export function DataTable({ columns, rows, hasWideFirstColumn = false, footer }:
     <ListCard>
       <View aria-hidden className="flex-row items-end gap-1 px-4 pt-3 pb-1.5">
         {columns.map(({ title, unit, emphasis }, index) => (
-          <HeaderCell
-            key={title}
-            title={title}
-            unit={unit}
-            emphasis={emphasis}
-            className={index === 0 ? firstColumnClass : NUMERIC_COLUMN_CLASSES}
-          />
+          <HeaderCell key={title} title={title} unit={unit} emphasis={emphasis} className={columnClasses[index]} />
         ))}
       </View>
       {rows.map((row, index) =>

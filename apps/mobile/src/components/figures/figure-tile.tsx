@@ -5,8 +5,8 @@ import { hasExplanation } from "../../presentation/figures/figure";
 import { FigurePressable, PressableFigureValue, type FigureProps } from "./figure-pressable";
 
 interface FigureTileProps extends FigureProps {
-  /** `leadFigure` is for the one figure that the user came for. */
-  readonly variant?: "leadFigure" | "figure" | "smallFigure";
+  /** `leadFigure` and `largeFigure` are for the one figure that the user came for. */
+  readonly variant?: "leadFigure" | "largeFigure" | "figure" | "smallFigure";
   /** Replaces the figure's label where space is short. */
   readonly shortLabel?: string;
   /** Emphasises the value and the note, for a figure that passes a limit. */
@@ -24,7 +24,7 @@ export function FigureTile({
   note,
   hasWarning = false,
 }: FigureTileProps): ReactElement {
-  const isLead = variant === "leadFigure";
+  const isLead = variant === "leadFigure" || variant === "largeFigure";
   const isExplained = hasExplanation(figure);
   const label = shortLabel ?? figure.label;
   const color = isLead ? "primary" : "foreground";

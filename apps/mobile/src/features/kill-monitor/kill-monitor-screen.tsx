@@ -95,7 +95,7 @@ export function KillMonitorScreen(): ReactElement {
     const { title, detail } = describeMixedMud(continuation.pumpedKmw, formatter);
     return renderUntrackedState(
       title,
-      `${detail} To go back to the earlier sheet, delete this one. If no kill mud was pumped, then stop its count, set its strokes to 0 and edit it again.`,
+      `${detail}\n\nTo go back to the earlier sheet, delete this one. If no kill mud was pumped, then stop its count, set its strokes to 0 and edit it again.`,
     );
   }
   if (!planResult.ok) return renderUntrackedState("Not ready to track", describeMissingKillInputs(planResult.errors));
