@@ -19,8 +19,8 @@ function createPlatformProject(platform, testFilePattern) {
 
 module.exports = {
   testTimeout: 60_000,
-  // Jest allows a worker 500 ms to exit, and warns when freeing the heap of the screen tests takes longer.
-  maxWorkers: 1,
+  // Jest allows a worker 500 ms to exit, and warns if freeing a larger heap takes longer.
+  workerIdleMemoryLimit: "300MB",
   projects: [
     { displayName: "engine", testMatch: ["<rootDir>/packages/engine/**/*.test.ts"] },
     // Tests that render (.tsx) run on both presets; the others run once.
